@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { addressSchema, idSchema, nameSchema, shortTextSchema } from './fields';
+
+/** The fields that documents print. An unknown phone, email or address is an empty string. */
+export interface CustomerContact {
+  name: string;
+  phone: string;
+  email: string;
+  address: string;
+}
+
+export interface Customer extends CustomerContact {
+  id: string;
+  isMember: boolean;
+}
+
+export const customerContactSchema = z.looseObject({
+  name: nameSchema,
+  phone: shortTextSchema,
+  email: shortTextSchema,
+  address: addressSchema,
+});
+
+export const customerSchema: z.ZodType<Customer> = z.looseObject({
+  id: idSchema,
+  ...customerContactSchema.shape,
+  isMember: z.boolean(),
+});

@@ -1,0 +1,26 @@
+// Hermes has no TextDecoder or Buffer. Its URI functions are native, strict UTF-8 codecs.
+// A "byte string" holds one byte per character, as atob returns and btoa expects.
+
+// With the `u` flag a surrogate pair is one code point, so only unpaired surrogates match.
+const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
+const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
+
+/** Returns a byte string. A lone surrogate has no UTF-8 form and becomes U+FFFD. */
+export function encodeUtf8(text: string): string {
+  return unescape(encodeURIComponent(text.replace(LONE_SURROGATE_PATTERN, '\uFFFD')));
+}
+
+/** Throws URIError when `byteString` is not valid UTF-8. Keeps a byte order mark. */
+export function decodeUtf8(byteString: string): string {
+  return decodeURIComponent(escape(byteString));
+}
+
+export function encodeTextAsBase64(text: string): string {
+  return btoa(encodeUtf8(text));
+}
+
+export function exceedsUtf8Size(text: string, maxBytes: number): boolean {
+  return (
+    text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > maxBytes && encodeUtf8(text).length > maxBytes
+  );
+}
