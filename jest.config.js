@@ -33,6 +33,11 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/testHelpers/setupReactNative.ts'],
       transformIgnorePatterns,
     },
-    '<rootDir>/server/jest.config.js',
+    {
+      displayName: 'server',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/server/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
   ],
 };

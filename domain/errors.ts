@@ -36,3 +36,26 @@ export type ValidationErrorCode =
 
 /** An input or operation that breaks a product rule. */
 export class ValidationError extends AppError<ValidationErrorCode> {}
+
+export type FileErrorCode =
+  | 'fileTooLarge'
+  | 'fileNotUtf8'
+  | 'csvIsWorkbook'
+  | 'csvEmpty'
+  | 'csvTooManyRows'
+  | 'csvUnmatchedQuote'
+  | 'csvDuplicateHeader'
+  | 'csvUnknownHeaders'
+  | 'importInterrupted'
+  | 'notABackup'
+  | 'backupTruncated'
+  | 'backupDamaged'
+  | 'backupTooNew'
+  | 'backupTooLarge'
+  | 'logoDenied'
+  | 'logoUnreadable'
+  | 'logoTooLarge'
+  | 'pdfFailed';
+
+/** A file that cannot be read or written as a whole. */
+export class FileError extends AppError<FileErrorCode> {}

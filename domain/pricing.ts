@@ -68,16 +68,18 @@ export function calculateHourlyRate(inputs: HourlyRateInputs): HourlyRateBreakdo
   };
 }
 
-/** The override as typed ($0 included), else labor plus marked-up parts, rounded up to a dollar. */
+/** Labor plus marked-up parts, rounded up to a whole dollar. Ignores an override. */
+export function calculateComputedPriceCents(task: TaskPriceInputs, rates: PricingRates): number {
+  return new Big(task.laborHours)
+    .times(rates.hourlyRateCents)
+    .plus(applyMarkup(task.partsCostCents, rates.partsMarkupPct))
+    .round(-2, Big.roundUp)
+    .toNumber();
+}
+
+/** An override is kept as typed, and $0 is an override. */
 export function calculateTaskPriceCents(task: TaskPriceInputs, rates: PricingRates): number {
-  return (
-    task.overridePriceCents ??
-    new Big(task.laborHours)
-      .times(rates.hourlyRateCents)
-      .plus(applyMarkup(task.partsCostCents, rates.partsMarkupPct))
-      .round(-2, Big.roundUp)
-      .toNumber()
-  );
+  return task.overridePriceCents ?? calculateComputedPriceCents(task, rates);
 }
 
 export function calculatePartsPriceCents(partsCostCents: number, partsMarkupPct: number): number {

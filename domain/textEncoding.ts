@@ -1,5 +1,6 @@
 // Hermes has no TextDecoder or Buffer. Its URI functions are native, strict UTF-8 codecs.
 // A "byte string" holds one byte per character, as atob returns and btoa expects.
+import { FileError } from './errors';
 
 // With the `u` flag a surrogate pair is one code point, so only unpaired surrogates match.
 const LONE_SURROGATE_PATTERN = /[\uD800-\uDFFF]/gu;
@@ -10,9 +11,13 @@ export function encodeUtf8(text: string): string {
   return unescape(encodeURIComponent(text.replace(LONE_SURROGATE_PATTERN, '\uFFFD')));
 }
 
-/** Throws URIError when `byteString` is not valid UTF-8. Keeps a byte order mark. */
+/** Keeps a byte order mark. */
 export function decodeUtf8(byteString: string): string {
-  return decodeURIComponent(escape(byteString));
+  try {
+    return decodeURIComponent(escape(byteString));
+  } catch {
+    throw new FileError('fileNotUtf8', 'byteString is not valid UTF-8');
+  }
 }
 
 export function encodeTextAsBase64(text: string): string {

@@ -26,11 +26,9 @@ export function sumLineTotalsCents(lines: readonly DocumentLine[]): number {
   return sumBy(lines, line => calculateLineTotalCents(line.qty, line.unitPriceCents));
 }
 
-function sumPartsPricesCents(lines: readonly DocumentLine[]): number {
+export function calculateLinePartsCents(line: DocumentLine): number {
   // A line's price can be lowered below its parts price after the line was added.
-  return sumBy(lines, line =>
-    calculateLineTotalCents(line.qty, Math.min(line.partsPriceCents, line.unitPriceCents)),
-  );
+  return calculateLineTotalCents(line.qty, Math.min(line.partsPriceCents, line.unitPriceCents));
 }
 
 function calculateDiscountCents(
@@ -56,7 +54,7 @@ export function calculateTotals(lines: readonly DocumentLine[], options: TotalsO
     : 0;
   const netCents = subtotalCents - discountCents;
   const taxableCents = options.isPartsOnlyTax
-    ? prorateCents(sumPartsPricesCents(lines), netCents, subtotalCents)
+    ? prorateCents(sumBy(lines, calculateLinePartsCents), netCents, subtotalCents)
     : netCents;
   const taxCents = calculateTaxCents(taxableCents, options.taxPct);
   return { subtotalCents, discountCents, taxableCents, taxCents, totalCents: netCents + taxCents };

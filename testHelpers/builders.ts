@@ -57,7 +57,13 @@ const CUSTOMER_CONTACT = {
 };
 
 export function buildCustomer(overrides: Partial<Customer> = {}): Customer {
-  return { id: randomUUID(), ...CUSTOMER_CONTACT, isMember: false, ...overrides };
+  return {
+    id: randomUUID(),
+    ...CUSTOMER_CONTACT,
+    isMember: false,
+    createdAt: TEST_TIMESTAMP,
+    ...overrides,
+  };
 }
 
 export function buildLine(overrides: Partial<DocumentLine> = {}): DocumentLine {

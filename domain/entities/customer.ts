@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addressSchema, idSchema, nameSchema, shortTextSchema } from './fields';
+import { addressSchema, idSchema, nameSchema, shortTextSchema, timestampSchema } from './fields';
 
 /** The fields that documents print. An unknown phone, email or address is an empty string. */
 export interface CustomerContact {
@@ -12,6 +12,9 @@ export interface CustomerContact {
 export interface Customer extends CustomerContact {
   id: string;
   isMember: boolean;
+  createdAt: string;
+  /** Set when the customer was given a name already in use. See accounting/customerNames.ts. */
+  hasDuplicateName?: boolean;
 }
 
 export const customerContactSchema = z.looseObject({
@@ -25,4 +28,6 @@ export const customerSchema: z.ZodType<Customer> = z.looseObject({
   id: idSchema,
   ...customerContactSchema.shape,
   isMember: z.boolean(),
+  createdAt: timestampSchema,
+  hasDuplicateName: z.boolean().optional(),
 });

@@ -110,7 +110,7 @@ const jobDetailsSchema = z.looseObject({
 });
 
 /** Strict, because a number becomes part of a PDF's file name. */
-export const documentNumberSchema = z.string().regex(/^[QI]-\d{4,15}(-[A-Z]{1,6})?$/);
+export const documentNumberSchema = z.string().regex(/^[QI]-\d{1,15}(-[A-Z]{1,6})?$/);
 
 export const documentHeaderSchema = z.object({
   id: idSchema,

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { MAX_IMAGE_BYTES } from '../limits';
 import { idSchema } from './fields';
 
 export const IMAGE_DIRECTORY = 'images';
+export const MAX_IMAGE_BASE64_LENGTH = Math.ceil(MAX_IMAGE_BYTES / 3) * 4;
 
 export const IMAGE_MIME_TYPES = {
   svg: 'image/svg+xml',
@@ -37,5 +39,9 @@ export const imagePathSchema = z
   );
 
 export const imageSchema: z.ZodType<StoredImage> = z
-  .looseObject({ id: idSchema, path: imagePathSchema, base64: z.base64().optional() })
+  .looseObject({
+    id: idSchema,
+    path: imagePathSchema,
+    base64: z.base64().max(MAX_IMAGE_BASE64_LENGTH).optional(),
+  })
   .refine(image => image.path.includes(image.id), 'path must contain id');

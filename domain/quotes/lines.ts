@@ -2,6 +2,7 @@ import type { DocumentLine } from '../entities/documentParts';
 import type { Task } from '../entities/task';
 import { calculatePartsPriceCents, calculateTaskPriceCents, type PricingRates } from '../pricing';
 
+const DIAGNOSTIC_FEE_LINE_ID = '00000000-0000-4000-8000-000000000004';
 const DIAGNOSTIC_FEE_DESCRIPTION = 'Diagnostic fee';
 
 /** Snapshots the task at today's price. */
@@ -26,9 +27,9 @@ export function createTaskLine(
   };
 }
 
-export function createDiagnosticFeeLine(lineId: string, feeCents: number): DocumentLine {
+export function createDiagnosticFeeLine(feeCents: number): DocumentLine {
   return {
-    id: lineId,
+    id: DIAGNOSTIC_FEE_LINE_ID,
     description: DIAGNOSTIC_FEE_DESCRIPTION,
     qty: 1,
     unitPriceCents: feeCents,

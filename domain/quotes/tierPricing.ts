@@ -4,8 +4,6 @@ import { calculateMemberPriceCents } from '../pricing';
 import { calculateTotals, sumLineTotalsCents, type Totals } from '../totals';
 import { createDiagnosticFeeLine } from './lines';
 
-const DIAGNOSTIC_FEE_LINE_ID = '00000000-0000-4000-8000-000000000004';
-
 /** A tier as the customer sees it. */
 export interface PricedTier extends Totals {
   tierName: TierName;
@@ -33,8 +31,9 @@ export function priceTier(quote: Quote, tierName: TierName): PricedTier {
   const { lines: listPriceLines, benefitText } = quote.tiers[tierName];
   const lines = listPriceLines.map(line => applyMemberPricing(line, quote.memberDiscountPct));
   const memberSavingsCents = sumLineTotalsCents(listPriceLines) - sumLineTotalsCents(lines);
-  if (quote.diagnosticFeeCents !== undefined) {
-    lines.push(createDiagnosticFeeLine(DIAGNOSTIC_FEE_LINE_ID, quote.diagnosticFeeCents));
+  // A copy of a fee-only quote already has the fee as a line.
+  if (quote.diagnosticFeeCents !== undefined && !lines.some(line => line.isDiagnosticFee)) {
+    lines.push(createDiagnosticFeeLine(quote.diagnosticFeeCents));
   }
   return { tierName, benefitText, lines, memberSavingsCents, ...calculateTotals(lines, quote) };
 }

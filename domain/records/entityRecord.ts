@@ -15,6 +15,8 @@ import {
 } from '../entities/shop';
 import { type Task, taskSchema } from '../entities/task';
 import { ValidationError } from '../errors';
+import { BYTES_PER_MB, MAX_RECORD_BYTES } from '../limits';
+import { exceedsUtf8Size } from '../textEncoding';
 import { type EntityType, envelopeSchema, type RecordEnvelope } from './envelope';
 
 /** The format version of records, in device storage and in backup files. */
@@ -52,33 +54,46 @@ const ENTITY_SCHEMAS: { [Type in EntityType]: z.ZodType<Entities[Type]> } = {
   payment: paymentSchema,
 };
 
-function parseWithSchema<Output>(
-  schema: z.ZodType<Output>,
-  value: unknown,
-  valueName: string,
-): Output {
-  const result = schema.safeParse(value);
-  if (!result.success) {
-    const [{ path, message }] = result.error.issues;
-    throw new ValidationError('invalidRecord', `${[valueName, ...path].join('.')}: ${message}`);
-  }
-  return result.data;
-}
-
 /** Returns a validated copy with its keys in schema order. Throws ValidationError. */
 export function parseEntity<Type extends EntityType>(
   entityType: Type,
   value: unknown,
 ): Entities[Type] {
-  return parseWithSchema(ENTITY_SCHEMAS[entityType], value, entityType);
+  const result = ENTITY_SCHEMAS[entityType].safeParse(value);
+  if (!result.success) {
+    const [{ path, message }] = result.error.issues;
+    throw new ValidationError('invalidRecord', `${[entityType, ...path].join('.')}: ${message}`);
+  }
+  return result.data;
 }
 
-/** Validates a record from a pull or a backup. Throws ValidationError. */
-export function parseRecord(value: unknown): EntityRecord {
-  const envelope = parseWithSchema(envelopeSchema, value, 'record');
-  const data = parseEntity(envelope.entityType, envelope.data);
-  if (data.id !== envelope.id) {
-    throw new ValidationError('invalidRecord', `data.id ${data.id} must equal id ${envelope.id}`);
+/** Returns undefined when `value` is not a valid record. */
+export function tryParseRecord(value: unknown): EntityRecord | undefined {
+  const envelope = envelopeSchema.safeParse(value).data;
+  const data = envelope && ENTITY_SCHEMAS[envelope.entityType].safeParse(envelope.data).data;
+  return data && data.id === envelope.id ? ({ ...envelope, data } as EntityRecord) : undefined;
+}
+
+/** Throws ValidationError when the record is too large for device storage. */
+export function serializeRecord(record: EntityRecord): string {
+  const json = JSON.stringify(record);
+  if (exceedsUtf8Size(json, MAX_RECORD_BYTES)) {
+    const message = `${record.entityType} ${record.id} must be at most ${MAX_RECORD_BYTES} bytes`;
+    throw new ValidationError('recordTooLarge', message, { max: MAX_RECORD_BYTES / BYTES_PER_MB });
   }
-  return { ...envelope, data } as EntityRecord;
+  return json;
+}
+
+/** Validates a record from a pull or a backup: it must be storable, and an image needs its bytes. */
+export function tryParseTransferredRecord(value: unknown): EntityRecord | undefined {
+  const record = tryParseRecord(value);
+  if (!record || (record.entityType === 'image' && !record.data.base64)) {
+    return undefined;
+  }
+  try {
+    serializeRecord(record);
+    return record;
+  } catch {
+    return undefined;
+  }
 }

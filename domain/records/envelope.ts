@@ -43,3 +43,18 @@ export const envelopeSchema = z.object({
     'data must be an object',
   ),
 });
+
+/** Identifies a record among those of one shop. */
+export function getRecordKey({
+  entityType,
+  id,
+}: Pick<RecordEnvelope, 'entityType' | 'id'>): string {
+  return `${entityType}/${id}`;
+}
+
+export function mapEntityTypes<Value>(
+  getValue: (entityType: EntityType) => Value,
+): Record<EntityType, Value> {
+  const entries = ENTITY_TYPES.map(entityType => [entityType, getValue(entityType)]);
+  return Object.fromEntries(entries);
+}

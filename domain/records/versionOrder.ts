@@ -1,13 +1,13 @@
 import { compareStrings } from '../collections';
 import type { RecordEnvelope } from './envelope';
 
-export type RecordVersion = Pick<RecordEnvelope, 'entityType' | 'updatedAt' | 'data'>;
+export interface RecordVersion {
+  /** Above 0 for a state that a later edit from a stale device must not undo. */
+  rank: number;
+  updatedAt: string;
+}
 
-/** Ranks the states that a later edit from a stale device must not undo. */
-export function getVersionRank({
-  entityType,
-  data,
-}: Pick<RecordVersion, 'entityType' | 'data'>): number {
+function getRank({ entityType, data }: RecordEnvelope): number {
   if (entityType === 'quote' && 'acceptMethod' in data) {
     if (data.acceptMethod === 'signature') {
       return 2;
@@ -17,14 +17,13 @@ export function getVersionRank({
   return entityType === 'invoice' && 'voidedAt' in data && data.voidedAt ? 1 : 0;
 }
 
-/**
- * Orders two versions of one record by rank, then `updatedAt`. Positive when `left` is higher.
- * On a tie the server's copy wins.
- */
+export function getVersion(record: RecordEnvelope): RecordVersion {
+  return { rank: getRank(record), updatedAt: record.updatedAt };
+}
+
+/** Positive when `left` is the higher version. On a tie the server's copy wins. */
 export function compareVersions(left: RecordVersion, right: RecordVersion): number {
-  return (
-    getVersionRank(left) - getVersionRank(right) || compareStrings(left.updatedAt, right.updatedAt)
-  );
+  return left.rank - right.rank || compareStrings(left.updatedAt, right.updatedAt);
 }
 
 /** Always later than `previousTimestamp`, so that a wrong clock cannot block a later edit. */

@@ -1,0 +1,61 @@
+import { getLocalDate } from '../dates';
+import type { Customer } from '../entities/customer';
+import type { TierName } from '../entities/documentParts';
+import type { AcceptedQuote, Quote } from '../entities/quote';
+import { ValidationError } from '../errors';
+import { assertQuoteEditable } from './quoteEdits';
+import { getOfferedTierNames, priceOfferedTiers } from './tierPricing';
+
+export type AcceptanceProof =
+  | { acceptMethod: 'signature'; signatureUri: string }
+  | { acceptMethod: 'verbal'; verbalNote?: string };
+
+export interface AcceptanceInputs {
+  chosenTier: TierName;
+  proof: AcceptanceProof;
+  customer: Customer;
+  terms: string;
+  now: Date;
+}
+
+export function markQuotePresented(quote: Quote): Quote {
+  if (getOfferedTierNames(quote).length === 0) {
+    throw new ValidationError('quoteEmpty', `quote ${quote.id} must have a tier with a line`);
+  }
+  return { ...quote, status: 'presented' };
+}
+
+export function markQuoteDeclined(quote: Quote): Quote {
+  return { ...quote, status: 'declined' };
+}
+
+export function markQuoteAccepted(quote: Quote, inputs: AcceptanceInputs): AcceptedQuote {
+  const { chosenTier, proof, customer, terms, now } = inputs;
+  assertQuoteEditable(quote);
+  if (quote.tiers[chosenTier].lines.length === 0) {
+    throw new ValidationError('quoteEmpty', `chosenTier ${chosenTier} must have a line`);
+  }
+  const { name, phone, email, address } = customer;
+  return {
+    ...quote,
+    ...proof,
+    status: 'accepted',
+    chosenTier,
+    acceptedAt: now.toISOString(),
+    acceptedDate: getLocalDate(now),
+    customerSnapshot: { name, phone, email, address },
+    terms,
+  };
+}
+
+/** Equal for two versions of a quote exactly when they offer the same lines and totals. */
+export function getOfferFingerprint(quote: Quote): string {
+  return JSON.stringify(priceOfferedTiers(quote));
+}
+
+/** Guards against a sync that changes the quote while the customer is looking at it. */
+export function assertOfferUnchanged(quote: Quote, expectedFingerprint: string): void {
+  if (getOfferFingerprint(quote) !== expectedFingerprint) {
+    throw new ValidationError('quoteChanged', `quote ${quote.id} changed after it was presented`);
+  }
+}

@@ -1,0 +1,27 @@
+import { defineStarterTasks } from './defineStarterTasks';
+
+export const ELECTRICAL_TASKS = defineStarterTasks('Electrical', [
+  [201, 'Replace dual run capacitor, up to 50 MFD', 0.75, 22],
+  [202, 'Replace dual run capacitor, 55 to 80 MFD', 0.75, 34],
+  [203, 'Replace single run capacitor', 0.75, 10],
+  [204, 'Replace start capacitor and potential relay', 1, 48],
+  [205, 'Install hard-start kit', 1, 78],
+  [206, 'Replace single-pole contactor', 1, 26],
+  [207, 'Replace two-pole contactor', 1, 32],
+  [208, 'Replace three-pole contactor', 1.25, 48],
+  [209, 'Replace 24-volt transformer', 0.75, 24],
+  [210, 'Replace fan relay', 0.75, 18],
+  [211, 'Replace time-delay relay', 0.5, 20],
+  [212, 'Replace disconnect box', 1.25, 38],
+  [213, 'Replace disconnect fuses', 0.25, 14],
+  [214, 'Replace electrical whip', 0.75, 24],
+  [215, 'Replace circuit breaker', 0.75, 26],
+  [216, 'Install surge protector', 0.75, 72],
+  [217, 'Install voltage monitor', 0.75, 68],
+  [218, 'Find and repair low-voltage short', 1.5, 8],
+  [219, 'Replace low-voltage fuse', 0.25, 2],
+  [220, 'Repair burnt wire or terminal', 0.5, 7],
+  [221, 'Replace compressor plug and harness', 0.75, 36],
+  [222, 'Replace AC control board', 1.25, 145],
+  [223, 'Replace blower door switch', 0.5, 12],
+]);
