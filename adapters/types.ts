@@ -82,6 +82,17 @@ export interface Connectivity {
   subscribe(listener: (isConnected: boolean) => void): () => void;
 }
 
+/** The platform's own subscription store. */
+export interface StoreBilling {
+  getProducts(productIds: string[]): Promise<{ productId: string; displayPrice: string }[]>;
+  /** Answers from the device's own records, so it works offline. */
+  getActiveSubscriptions(): Promise<{ productId: string; expiresAtMs?: number }[]>;
+  /** Resolves to `purchased`, `cancelled` or `pending`. */
+  purchaseProduct(productId: string): Promise<string>;
+  restorePurchases(): Promise<void>;
+  onSubscriptionsChanged(listener: () => void): { remove(): void };
+}
+
 export interface Clock {
   getNow(): Date;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { KeyValueStorage } from '../adapters/types';
 import { type DeviceState, INITIAL_DEVICE_STATE } from '../domain/deviceState';
+import { StorageError } from '../domain/errors';
 import { tryParseJson } from '../domain/json';
 import { SCHEMA_VERSION } from '../domain/records/entityRecord';
 import { resetSyncProgress } from '../domain/sync/syncState';
@@ -8,7 +9,6 @@ import type { Dataset } from './dataset';
 import { loadIndex, rebuildIndex } from './indexStorage';
 import { readValues, writeAtomically } from './storageAccess';
 import { DEVICE_STATE_KEY, POINTER_KEY } from './storageKeys';
-import { StorageError } from './types';
 
 const FIRST_DATASET_ID = 1;
 

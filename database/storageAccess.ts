@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../adapters/types';
 import { splitIntoBatches } from '../domain/collections';
-import { StorageError } from './types';
+import { StorageError } from '../domain/errors';
 
 /** Each key binds one SQL variable, and old Android versions allow 999. */
 const MAX_KEYS_PER_CALL = 500;

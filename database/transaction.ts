@@ -1,5 +1,5 @@
 import type { DeviceState } from '../domain/deviceState';
-import { ValidationError } from '../domain/errors';
+import { StorageError, ValidationError } from '../domain/errors';
 import { tryParseJson } from '../domain/json';
 import {
   type Entities,
@@ -9,11 +9,12 @@ import {
 } from '../domain/records/entityRecord';
 import type { EntityType } from '../domain/records/envelope';
 import { getNextTimestamp, getVersion } from '../domain/records/versionOrder';
+import type { SyncState } from '../domain/sync/syncState';
 import type { Dataset, DatasetReader } from './dataset';
 import { createIndexEntry } from './entityIndex';
 import { readValues, writeAtomically } from './storageAccess';
 import { DEVICE_STATE_KEY, getQuarantineKey } from './storageKeys';
-import { type DatabaseAdapters, type RecordChange, StorageError } from './types';
+import type { DatabaseAdapters, RecordChange } from './types';
 
 /** Collects reads and writes, then commits the writes with one atomic storage call. */
 export class Transaction {
@@ -40,6 +41,10 @@ export class Transaction {
 
   updateDeviceState(changes: Partial<DeviceState>): void {
     this.deviceState = { ...this.deviceState, ...changes };
+  }
+
+  updateSyncState(changes: Partial<SyncState>): void {
+    this.updateDeviceState({ sync: { ...this.deviceState.sync, ...changes } });
   }
 
   /** Reads several records with one storage call, so that later reads of them need none. */

@@ -1,6 +1,5 @@
 import type { Adapters } from '../adapters/types';
 import type { DeviceState } from '../domain/deviceState';
-import { AppError } from '../domain/errors';
 import type { EntityRecord } from '../domain/records/entityRecord';
 import type { EntityType } from '../domain/records/envelope';
 import type { Summaries } from '../domain/records/summaries';
@@ -32,7 +31,3 @@ export type DatabaseEvent =
   | { type: 'loaded' }
   | { type: 'committed'; changes: RecordChange[]; deviceState: DeviceState }
   | { type: 'unreadableCountChanged'; unreadableCount: number };
-
-export class StorageError extends AppError<
-  'writeFailed' | 'recordNotFound' | 'recordUnreadable' | 'storageTooNew'
-> {}

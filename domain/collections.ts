@@ -23,3 +23,27 @@ export function compareStrings(left: string, right: string): number {
   }
   return left < right ? -1 : 1;
 }
+
+/** Returns a sorted copy. Items with equal keys keep their order. */
+export function sortByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): Item[] {
+  const itemsByKey = groupByKey(items, getKey);
+  // Without a comparator the engine sorts natively, which is several times faster with no JIT.
+  return [...itemsByKey.keys()].sort().flatMap(key => itemsByKey.get(key) ?? []);
+}
+
+export function groupByKey<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, Item[]> {
+  const itemsByKey = new Map<string, Item[]>();
+  items.forEach(item => {
+    const key = getKey(item);
+    const group = itemsByKey.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      itemsByKey.set(key, [item]);
+    }
+  });
+  return itemsByKey;
+}

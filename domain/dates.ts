@@ -13,3 +13,8 @@ export function formatLocalDate(localDate: LocalDate): string {
   const [year, month, day] = localDate.split('-');
   return `${month}/${day}/${year}`;
 }
+
+/** Formats the calendar date of an ISO timestamp in the device's time zone. */
+export function formatTimestampDate(timestamp: string): string {
+  return formatLocalDate(getLocalDate(new Date(timestamp)));
+}

@@ -59,3 +59,22 @@ export type FileErrorCode =
 
 /** A file that cannot be read or written as a whole. */
 export class FileError extends AppError<FileErrorCode> {}
+
+export type StorageErrorCode =
+  'writeFailed' | 'recordNotFound' | 'recordUnreadable' | 'storageTooNew';
+
+/** A failure of device storage. */
+export class StorageError extends AppError<StorageErrorCode> {}
+
+/** The server's error codes that the app explains to users. */
+export const SERVER_ERROR_CODES = [
+  'unauthorized',
+  'invalidCode',
+  'rateLimited',
+  'mailUnavailable',
+] as const;
+export type ApiErrorCode =
+  (typeof SERVER_ERROR_CODES)[number] | 'serverUnreachable' | 'serverFailed';
+
+/** A failed request to the server. */
+export class ApiError extends AppError<ApiErrorCode> {}

@@ -1,4 +1,4 @@
-import { compareStrings } from './collections';
+import { sortByKey } from './collections';
 import { formatCsv } from './csvFormat';
 import type { Task } from './entities/task';
 import { FileError } from './errors';
@@ -9,7 +9,7 @@ import {
   isMappingUsable,
   mapColumns,
 } from './priceBook/csvColumns';
-import { type ParsedPriceBook, parseCsvRows } from './priceBook/csvRows';
+import { parseCsvRows, type ParsedPriceBook } from './priceBook/csvRows';
 import { parseCsvTable } from './priceBook/csvTable';
 import { getMatchKey } from './priceBook/importPlan';
 import { calculateMemberPriceCents, calculateTaskPriceCents, type PricingRates } from './pricing';
@@ -47,10 +47,7 @@ export function parsePriceBookCsv(text: string): ParsedPriceBook {
 
 /** Orders by category and name. Tasks named alike stay in creation order, as import expects. */
 export function sortTasksForExport(tasks: readonly Task[]): Task[] {
-  return tasks
-    .map((task, index) => ({ task, index, key: getMatchKey(task.name, task.category) }))
-    .sort((left, right) => compareStrings(left.key, right.key) || left.index - right.index)
-    .map(({ task }) => task);
+  return sortByKey(tasks, task => getMatchKey(task.name, task.category));
 }
 
 export function buildTaskRow(task: Task, rates: PricingRates, memberDiscountPct: number): string[] {

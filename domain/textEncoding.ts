@@ -24,8 +24,14 @@ export function encodeTextAsBase64(text: string): string {
   return btoa(encodeUtf8(text));
 }
 
+export function countUtf8Bytes(text: string): number {
+  return encodeUtf8(text).length;
+}
+
+/** Encodes `text` only when its length alone does not decide. */
 export function exceedsUtf8Size(text: string, maxBytes: number): boolean {
   return (
-    text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > maxBytes && encodeUtf8(text).length > maxBytes
+    text.length > maxBytes ||
+    (text.length * MAX_UTF8_BYTES_PER_CODE_UNIT > maxBytes && countUtf8Bytes(text) > maxBytes)
   );
 }

@@ -1,5 +1,5 @@
 // QuickBooks identifies a customer by name alone, so exported names must be unique and stable.
-import { compareStrings } from '../collections';
+import { sortByKey } from '../collections';
 import type { Customer } from '../entities/customer';
 
 const MAX_EXPORT_NAME_LENGTH = 100;
@@ -32,10 +32,7 @@ export function isExportNameTaken(name: string, otherCustomers: readonly NamedCu
 export function assignExportNames(customers: readonly NamedCustomer[]): Map<string, string> {
   const namesById = new Map<string, string>();
   const takenNameKeys = new Set(['']);
-  const oldestFirst = [...customers].sort(
-    (left, right) =>
-      compareStrings(left.createdAt, right.createdAt) || compareStrings(left.id, right.id),
-  );
+  const oldestFirst = sortByKey(customers, customer => customer.createdAt + customer.id);
   for (const { id, name, hasDuplicateName } of oldestFirst) {
     const shortSuffix = ` (${id.slice(-SHORT_ID_LENGTH)})`;
     const suffixes = hasDuplicateName ? [shortSuffix] : ['', shortSuffix];

@@ -1,4 +1,5 @@
-export type PaidPlan = 'yearly' | 'quarterly' | 'monthly';
+export const PAID_PLANS = ['yearly', 'quarterly', 'monthly'] as const;
+export type PaidPlan = (typeof PAID_PLANS)[number];
 
 export interface Entitlement {
   active: boolean;
@@ -20,6 +21,6 @@ export interface BillingService {
   getPlans(): Promise<PlanOffer[]>;
   purchase(plan: PaidPlan): Promise<PurchaseOutcome>;
   restore(): Promise<Entitlement>;
-  /** Returns the unsubscriber. */
-  addChangeListener(listener: (entitlement: Entitlement) => void): () => void;
+  /** Calls `listener` when getEntitlement may give a new answer. Returns the unsubscriber. */
+  addChangeListener(listener: () => void): () => void;
 }

@@ -22,8 +22,7 @@ export interface TaskMargin {
   warning?: 'belowCost' | 'belowGoal';
 }
 
-export interface FlaggedTask extends TaskMargin {
-  task: Task;
+export interface FlaggedTask extends TaskMargin, Pick<Task, 'id' | 'name'> {
   computedPriceCents: number;
 }
 
@@ -58,7 +57,14 @@ export function buildTaskMarginReport(tasks: readonly Task[], rates: ShopRates):
   const flaggedTasks = editedTasks.flatMap(task => {
     const margin = calculateTaskMargin(task, rates);
     return margin?.warning
-      ? [{ ...margin, task, computedPriceCents: calculateComputedPriceCents(task, rates) }]
+      ? [
+          {
+            ...margin,
+            id: task.id,
+            name: task.name,
+            computedPriceCents: calculateComputedPriceCents(task, rates),
+          },
+        ]
       : [];
   });
   return {

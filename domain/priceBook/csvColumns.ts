@@ -87,3 +87,17 @@ export function isMappingUsable({
 }: ColumnMapping): boolean {
   return name !== undefined && (hours ?? minutes ?? partsCost ?? price) !== undefined;
 }
+
+/** Maps `field` to a column, or to none. A column belongs to at most one field. */
+export function assignColumn(
+  mapping: ColumnMapping,
+  field: CsvField,
+  columnIndex: number | undefined,
+): ColumnMapping {
+  const otherEntries = Object.entries(mapping).filter(
+    ([otherField, index]) => otherField !== field && index !== columnIndex,
+  );
+  return Object.fromEntries(
+    columnIndex === undefined ? otherEntries : [...otherEntries, [field, columnIndex]],
+  );
+}

@@ -1,3 +1,4 @@
+import { groupByKey } from '../collections';
 import type { Task } from '../entities/task';
 import {
   calculateComputedPriceCents,
@@ -26,13 +27,9 @@ export function getMatchKey(name: string, category: string = ''): string {
  */
 export function matchRowsToTasks(rows: PriceBookRow[], tasks: readonly Task[]): MatchedRow[] {
   const hasCategories = rows.some(row => row.category !== undefined);
-  const unmatchedTasksByKey = new Map<string, Task[]>();
-  for (const task of tasks) {
-    const key = getMatchKey(task.name, hasCategories ? task.category : undefined);
-    const unmatchedTasks = unmatchedTasksByKey.get(key) ?? [];
-    unmatchedTasks.push(task);
-    unmatchedTasksByKey.set(key, unmatchedTasks);
-  }
+  const unmatchedTasksByKey = groupByKey(tasks, task =>
+    getMatchKey(task.name, hasCategories ? task.category : undefined),
+  );
   return rows.map(row => ({
     row,
     task: unmatchedTasksByKey.get(getMatchKey(row.name, row.category))?.shift(),

@@ -1,4 +1,4 @@
-import { compareStrings } from '../collections';
+import { groupByKey, sortByKey } from '../collections';
 import type { Task } from '../entities/task';
 import { normalizeSearchText, splitSearchTerms } from '../textSearch';
 
@@ -51,17 +51,15 @@ function getTaskTexts(task: Task): TaskTexts {
 
 /** Orders by category, then name, ignoring case and accents. */
 export function sortTasks(tasks: readonly Task[]): Task[] {
-  return tasks
-    .map(task => ({ task, sortKey: getTaskTexts(task).sortKey }))
-    .sort((left, right) => compareStrings(left.sortKey, right.sortKey))
-    .map(({ task }) => task);
+  return sortByKey(tasks, task => getTaskTexts(task).sortKey);
 }
 
-export function hasSameCategory(left: Task, right: Task): boolean {
-  return (
-    left.category === right.category ||
-    normalizeSearchText(left.category) === normalizeSearchText(right.category)
-  );
+/** Categories that differ only in case or accents form one group. */
+export function groupTasksByCategory(
+  sortedTasks: readonly Task[],
+): { category: string; tasks: Task[] }[] {
+  const groups = groupByKey(sortedTasks, task => normalizeSearchText(task.category));
+  return [...groups.values()].map(tasks => ({ category: tasks[0].category, tasks }));
 }
 
 /** Returns the tasks that match every word of `query`: name matches first, otherwise in order. */

@@ -48,14 +48,26 @@ export function markQuoteAccepted(quote: Quote, inputs: AcceptanceInputs): Accep
   };
 }
 
-/** Equal for two versions of a quote exactly when they offer the same lines and totals. */
-export function getOfferFingerprint(quote: Quote): string {
+/** What was on screen when the customer agreed. */
+export interface PresentedOffer {
+  quoteId: string;
+  chosenTier: TierName;
+  terms: string;
+  /** Equal for two versions of a quote exactly when they have the same lines and totals. */
+  fingerprint: string;
+}
+
+function getFingerprint(quote: Quote): string {
   return JSON.stringify(priceOfferedTiers(quote));
 }
 
+export function describeOffer(quote: Quote, chosenTier: TierName, terms: string): PresentedOffer {
+  return { quoteId: quote.id, chosenTier, terms, fingerprint: getFingerprint(quote) };
+}
+
 /** Guards against a sync that changes the quote while the customer is looking at it. */
-export function assertOfferUnchanged(quote: Quote, expectedFingerprint: string): void {
-  if (getOfferFingerprint(quote) !== expectedFingerprint) {
+export function assertOfferUnchanged(quote: Quote, offer: PresentedOffer): void {
+  if (getFingerprint(quote) !== offer.fingerprint) {
     throw new ValidationError('quoteChanged', `quote ${quote.id} changed after it was presented`);
   }
 }

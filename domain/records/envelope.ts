@@ -45,10 +45,7 @@ export const envelopeSchema = z.object({
 });
 
 /** Identifies a record among those of one shop. */
-export function getRecordKey({
-  entityType,
-  id,
-}: Pick<RecordEnvelope, 'entityType' | 'id'>): string {
+export function getRecordKey({ entityType, id }: { entityType: string; id: string }): string {
   return `${entityType}/${id}`;
 }
 

@@ -8,9 +8,15 @@ type StarterTaskRow = [
   partsCostDollars: number,
 ];
 
+const STARTER_ID_PREFIX = '00000000-0000-4000-8001-';
+
 /** The same on every device, so that two devices in one account seed the same records. */
 export function getStarterId(serialNumber: number): string {
-  return `00000000-0000-4000-8001-${String(serialNumber).padStart(12, '0')}`;
+  return STARTER_ID_PREFIX + String(serialNumber).padStart(12, '0');
+}
+
+export function isStarterId(id: string): boolean {
+  return id.startsWith(STARTER_ID_PREFIX);
 }
 
 export function defineStarterTasks(category: string, rows: StarterTaskRow[]): Task[] {

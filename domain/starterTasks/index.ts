@@ -33,3 +33,11 @@ export const STARTER_TASKS: Task[] = [
   ...AIR_QUALITY_TASKS,
   ...DUCTS_TASKS,
 ];
+
+export function getStarterTask(name: string): Task {
+  const task = STARTER_TASKS.find(candidate => candidate.name === name);
+  if (!task) {
+    throw new Error(`name "${name}" is not in STARTER_TASKS`);
+  }
+  return task;
+}

@@ -1,5 +1,5 @@
 import type { QuoteTemplate, TemplateLine } from '../entities/quoteTemplate';
-import { STARTER_TASKS } from '../starterTasks';
+import { getStarterTask } from '../starterTasks';
 import { getStarterId } from '../starterTasks/defineStarterTasks';
 
 interface TierDefinition {
@@ -20,11 +20,7 @@ interface TemplateDefinition {
 }
 
 function createLine(taskName: string): TemplateLine {
-  const task = STARTER_TASKS.find(({ name }) => name === taskName);
-  if (!task) {
-    throw new Error(`taskName "${taskName}" is not in STARTER_TASKS`);
-  }
-  return { kind: 'task', taskId: task.id, qty: 1 };
+  return { kind: 'task', taskId: getStarterTask(taskName).id, qty: 1 };
 }
 
 export function defineStarterTemplate(definition: TemplateDefinition): QuoteTemplate {
