@@ -1,9 +1,10 @@
-/**
- * @format
- */
-
+// Must be first: uuid needs crypto.getRandomValues, which Hermes lacks.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+import { createNativeAdapters } from './adapters/native/createNativeAdapters';
+import { App } from './App';
+import { apiBaseUrl, name as appName } from './app.json';
 
-AppRegistry.registerComponent(appName, () => App);
+const adapters = createNativeAdapters(apiBaseUrl);
+
+AppRegistry.registerComponent(appName, () => () => <App adapters={adapters} />);

@@ -1,0 +1,75 @@
+import { useTheme } from '@rneui/themed';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useWindowSize } from '../../hooks/useWindowSize';
+import { SPACING, type SpacingName } from '../../styles/dimensions';
+import { useLayoutStyles } from '../../styles/layoutStyles';
+
+/** Room for a long word at normal text size. */
+const SPLIT_ROW_MIN_START_WIDTH = 130;
+
+interface StackProps {
+  children: ReactNode;
+  gap?: SpacingName;
+  testID?: string;
+}
+
+interface ColumnProps extends StackProps {
+  /** Takes the remaining space of the parent. */
+  fills?: boolean;
+  isCentered?: boolean;
+}
+
+export function Column({
+  gap = 'none',
+  fills,
+  isCentered,
+  ...viewProps
+}: ColumnProps): ReactElement {
+  const styles = useLayoutStyles();
+  return (
+    <View
+      style={[{ gap: SPACING[gap] }, fills && styles.fill, isCentered && styles.centered]}
+      {...viewProps}
+    />
+  );
+}
+
+export function Row({
+  gap = 'sm',
+  wraps,
+  ...viewProps
+}: StackProps & { wraps?: boolean }): ReactElement {
+  const styles = useLayoutStyles();
+  return <View style={[styles.row, { gap: SPACING[gap] }, wraps && styles.wrap]} {...viewProps} />;
+}
+
+/** Puts `end` at the right, or on its own line when it would squeeze the words beside it. */
+export function SplitRow({ children, end }: { children: ReactNode; end: ReactNode }): ReactElement {
+  const styles = useLayoutStyles();
+  const { textScale } = useTheme().theme;
+  return (
+    <View style={styles.splitRow}>
+      <View style={[styles.splitRowStart, { flexBasis: SPLIT_ROW_MIN_START_WIDTH * textScale }]}>
+        {children}
+      </View>
+      {!!end && <View style={styles.splitRowEnd}>{end}</View>}
+    </View>
+  );
+}
+
+/** Side by side in a wide window, and stacked otherwise. */
+export function Panes({ first, second }: { first: ReactNode; second: ReactNode }): ReactElement {
+  const styles = useLayoutStyles();
+  const { isMultiPane } = useWindowSize();
+  return (
+    <View style={isMultiPane ? styles.panes : { gap: SPACING.lg }}>
+      <Column gap="lg" fills={isMultiPane}>
+        {first}
+      </Column>
+      <Column gap="lg" fills={isMultiPane}>
+        {second}
+      </Column>
+    </View>
+  );
+}
