@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#0A4A78</color>
+</resources>
