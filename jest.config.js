@@ -30,6 +30,7 @@ module.exports = {
       displayName: 'app',
       preset: '@react-native/jest-preset',
       testRegex: `/__tests__/${reactNativeTestDirectories}/.*\\.test\\.tsx?$`,
+      fakeTimers: { enableGlobally: true },
       setupFilesAfterEnv: ['<rootDir>/testHelpers/setupReactNative.ts'],
       transformIgnorePatterns,
     },
