@@ -53,6 +53,7 @@ export function ReceiptRow({
 }: ReceiptRowProps): ReactElement {
   const content = (
     <SplitRow
+      text={label}
       end={
         <AppText variant={isTotal ? 'amount' : 'strong'} color={color} testID={testID}>
           {amount}

@@ -23,7 +23,7 @@ export function buildLineRow({ description, qty, unitPriceCents }: DocumentLine)
     label:
       qty === 1
         ? description
-        : `${description} (${formatNumber(qty)} × ${formatMoney(unitPriceCents)})`,
+        : `${description}\n${formatNumber(qty)} × ${formatMoney(unitPriceCents)}`,
     amount: formatMoney(calculateLineTotalCents(qty, unitPriceCents)),
   };
 }

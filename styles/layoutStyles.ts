@@ -17,6 +17,7 @@ export const useLayoutStyles = createThemedStyles(colors => ({
   column: { width: '100%', alignSelf: 'center' },
   scrollContent: { flexGrow: 1, padding: GUTTER, paddingTop: SPACING.sm, gap: SPACING.lg },
   toolbar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm, gap: SPACING.sm },
+  emptyList: { paddingTop: MIN_TOUCH_SIZE },
   footerBar: {
     backgroundColor: colors.surface,
     borderTopColor: colors.divider,

@@ -36,6 +36,7 @@ export function RadioRow({ title, subtitle, amount, ...tileProps }: RadioRowProp
         <Icon name={tileProps.isSelected ? 'radiobox-marked' : 'radiobox-blank'} />
         <Column fills>
           <SplitRow
+            text={subtitle ?? title}
             end={
               !!amount && (
                 <AppText variant="amount" color="primary">

@@ -46,7 +46,12 @@ export function ScreenHeader({
           {title}
         </FittedText>
         {!!subtitle && (
-          <AppText variant="secondary" numberOfLines={1} maxFontSize={MAX_SUBTITLE_FONT_SIZE}>
+          <AppText
+            variant="secondary"
+            numberOfLines={1}
+            maxFontSize={MAX_SUBTITLE_FONT_SIZE}
+            testID="header-subtitle"
+          >
             {subtitle}
           </AppText>
         )}

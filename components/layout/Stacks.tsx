@@ -5,8 +5,10 @@ import { useWindowSize } from '../../hooks/useWindowSize';
 import { SPACING, type SpacingName } from '../../styles/dimensions';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 
-/** Room for a long word at normal text size. */
-const SPLIT_ROW_MIN_START_WIDTH = 130;
+// Widths at normal text size.
+const CHARACTER_WIDTH = 11;
+const LONG_WORD_WIDTH = 130;
+const MAX_SHORT_TEXT_LENGTH = 24;
 
 interface StackProps {
   children: ReactNode;
@@ -44,13 +46,27 @@ export function Row({
   return <View style={[styles.row, { gap: SPACING[gap] }, wraps && styles.wrap]} {...viewProps} />;
 }
 
+interface SplitRowProps {
+  children: ReactNode;
+  end: ReactNode;
+  /** The text in `children`. A short one needs room for its longest word only. */
+  text?: string;
+}
+
+function getMinStartWidth(text: string | undefined): number {
+  if (!text || text.length > MAX_SHORT_TEXT_LENGTH) {
+    return LONG_WORD_WIDTH;
+  }
+  return Math.max(...text.split(/\s/).map(word => (word.length + 1) * CHARACTER_WIDTH));
+}
+
 /** Puts `end` at the right, or on its own line when it would squeeze the words beside it. */
-export function SplitRow({ children, end }: { children: ReactNode; end: ReactNode }): ReactElement {
+export function SplitRow({ children, end, text }: SplitRowProps): ReactElement {
   const styles = useLayoutStyles();
   const { textScale } = useTheme().theme;
   return (
     <View style={styles.splitRow}>
-      <View style={[styles.splitRowStart, { flexBasis: SPLIT_ROW_MIN_START_WIDTH * textScale }]}>
+      <View style={[styles.splitRowStart, { flexBasis: getMinStartWidth(text) * textScale }]}>
         {children}
       </View>
       {!!end && <View style={styles.splitRowEnd}>{end}</View>}

@@ -1,6 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
+import { useWindowSize } from '../../hooks/useWindowSize';
 import { useLayoutStyles } from '../../styles/layoutStyles';
 import { useSurfaceStyles } from '../../styles/surfaceStyles';
 
@@ -34,6 +35,7 @@ export function RecordList<Item extends { id: string }>({
   ...listProps
 }: RecordListProps<Item>): ReactElement {
   const styles = useLayoutStyles();
+  const { isShort } = useWindowSize();
   const listRef = useRef<FlashListRef<Item>>(null);
 
   useEffect(() => {
@@ -48,7 +50,7 @@ export function RecordList<Item extends { id: string }>({
       maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
       ItemSeparatorComponent={RowDivider}
       ListHeaderComponent={header ? <View style={styles.toolbar}>{header}</View> : null}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={<View style={!isShort && styles.emptyList}>{emptyState}</View>}
       {...listProps}
     />
   );

@@ -6,13 +6,13 @@
 <title>Ratewright preview</title>
 <link rel="icon" href="data:," />
 <style>
-body { display: flex; justify-content: center; align-items: flex-start; gap: 24px; margin: 16px; background: #dde4ea; font: 15px system-ui, sans-serif; }
+body { display: flex; flex-wrap: wrap;
+justify-content: center; align-items: flex-start; gap: 24px; margin: 16px; background: #dde4ea; font: 15px system-ui, sans-serif; }
 iframe { flex: none; max-height: calc(100vh - 48px); border: 8px solid #111a22; border-radius: 24px; background: #fafbfc; }
 form, label { display: grid; gap: 4px; }
 form { gap: 12px; width: 180px; }
 h1 { margin: 0; font-size: 17px; }
 select, button { padding: 6px; font: inherit; }
-@media (max-width: 640px) { body { margin: 0; } form { display: none; } iframe { width: 100vw; height: 100vh; max-height: none; border: 0; border-radius: 0; } }
 </style>
 </head>
 <body>

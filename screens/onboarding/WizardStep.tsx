@@ -1,5 +1,5 @@
 import { useTheme } from '@rneui/themed';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ActionButton } from '../../components/buttons/ActionButton';
@@ -9,6 +9,7 @@ import { Column, Row } from '../../components/layout/Stacks';
 import { useOpenSheet } from '../../components/sheets/sheetContext';
 import { BILLABLE_HOURS_RANGE } from '../../domain/limits';
 import { parseDecimal } from '../../domain/money';
+import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { t } from '../../i18n';
 import { useOnboardingStyles } from '../../styles/onboardingStyles';
 import { RateWorksheet } from './RateWorksheet';
@@ -16,7 +17,7 @@ import { WIZARD_STEPS, type WizardForm } from './wizardForm';
 import { hasWorksheet, type WorksheetResult } from './worksheetDefinitions';
 
 /** In a lower window the icon would push the field out of view. Multiplied by the text scale. */
-const MIN_HEIGHT_FOR_ICON = 660;
+const MIN_HEIGHT_FOR_ICON = 620;
 
 interface WizardStepProps {
   form: WizardForm;
@@ -29,16 +30,22 @@ export function WizardStep({ form, stepIndex, onSubmit }: WizardStepProps): Reac
   const openSheet = useOpenSheet();
   const { height } = useWindowDimensions();
   const { textScale } = useTheme().theme;
+  const showsIcon = !useIsKeyboardVisible() && height >= MIN_HEIGHT_FOR_ICON * textScale;
   const { key, fieldName, kind, icon, helpTopic } = WIZARD_STEPS[stepIndex];
   const hours = form.watch('hours');
   const exceedsOneTechnician =
     (parseDecimal(hours.billableHours, Infinity) ?? 0) > BILLABLE_HOURS_RANGE.max;
 
+  // The form revalidates on change only after a submit, and a step is checked without one.
+  const { clearErrors } = form;
+  const typedText = form.watch(fieldName);
+  useEffect(() => clearErrors(), [clearErrors, typedText, hours.technicianCount]);
+
   function applyWorksheet({ fieldText, technicianCount }: WorksheetResult): void {
     if (technicianCount !== undefined) {
       form.setValue('hours.technicianCount', String(technicianCount));
     }
-    form.setValue(fieldName, fieldText, { shouldDirty: true, shouldValidate: true });
+    form.setValue(fieldName, fieldText, { shouldDirty: true });
   }
 
   return (
@@ -56,7 +63,7 @@ export function WizardStep({ form, stepIndex, onSubmit }: WizardStepProps): Reac
             />
           ))}
         </Row>
-        {height >= MIN_HEIGHT_FOR_ICON * textScale && <IconCircle name={icon} size={80} />}
+        {showsIcon && <IconCircle name={icon} size={80} />}
         <AppText variant="heading" align="center" role="heading">
           {t(`wizard.steps.${key}.question`)}
         </AppText>

@@ -7,6 +7,12 @@ import {
   type PaidPlan,
 } from '../../domain/billing/billingService';
 import {
+  getSubscriptionEntitlement,
+  isAwaitingRenewal,
+  type Subscription,
+  subscriptionSchema,
+} from '../../domain/billing/subscription';
+import {
   advanceTrial,
   getTrialEntitlement,
   startTrial,
@@ -14,8 +20,9 @@ import {
 } from '../../domain/billing/trial';
 import { tryParseJson } from '../../domain/json';
 
-/** Outside the database's keys, so that a restore cannot change the trial. */
+// These keys are outside the database's datasets, so a restore cannot change them.
 const TRIAL_KEY = 'trial';
+const SUBSCRIPTION_KEY = 'subscription';
 
 const purchaseOutcomeSchema = z.enum(['purchased', 'cancelled', 'pending']);
 
@@ -43,9 +50,15 @@ export function createStoreBillingService({
     return store;
   }
 
+  async function readValue<Value>(
+    key: string,
+    schema: z.ZodType<Value>,
+  ): Promise<Value | undefined> {
+    return schema.safeParse(tryParseJson((await storage.getMany([key]))[key])).data;
+  }
+
   async function updateTrial(): Promise<Entitlement> {
-    const values = await storage.getMany([TRIAL_KEY]);
-    const storedTrial = trialSchema.safeParse(tryParseJson(values[TRIAL_KEY])).data;
+    const storedTrial = await readValue(TRIAL_KEY, trialSchema);
     const trial = storedTrial
       ? advanceTrial(storedTrial, clock.getNow())
       : startTrial(clock.getNow());
@@ -53,21 +66,26 @@ export function createStoreBillingService({
     return getTrialEntitlement(trial);
   }
 
-  async function getEntitlement(): Promise<Entitlement> {
-    const trialEntitlement = await updateTrial();
-    const subscriptions = (await store?.getActiveSubscriptions()) ?? [];
+  async function findSubscription(): Promise<Subscription | undefined> {
+    const activeProducts = (await store?.getActiveSubscriptions()) ?? [];
     for (const plan of PAID_PLANS) {
-      const subscription = subscriptions.find(({ productId }) => productId === getProductId(plan));
-      if (subscription) {
-        const { expiresAtMs } = subscription;
-        return {
-          active: true,
-          plan,
-          expiresAt: expiresAtMs ? new Date(expiresAtMs).toISOString() : undefined,
-        };
+      const product = activeProducts.find(({ productId }) => productId === getProductId(plan));
+      if (product) {
+        const subscription = { plan, expiresAtMs: product.expiresAtMs };
+        await storage.setMany({ [SUBSCRIPTION_KEY]: JSON.stringify(subscription) });
+        return subscription;
       }
     }
-    return trialEntitlement;
+    const lastSubscription = await readValue(SUBSCRIPTION_KEY, subscriptionSchema);
+    return lastSubscription && isAwaitingRenewal(lastSubscription, clock.getNow())
+      ? lastSubscription
+      : undefined;
+  }
+
+  async function getEntitlement(): Promise<Entitlement> {
+    const trialEntitlement = await updateTrial();
+    const subscription = await findSubscription();
+    return subscription ? getSubscriptionEntitlement(subscription) : trialEntitlement;
   }
 
   return {

@@ -25,6 +25,9 @@ import {
 } from './documentTemplates';
 import { buildPageView, type PageContext } from './pageView';
 
+/** A longer row may continue on the next page, so that it leaves no large gap. */
+const MAX_UNBROKEN_DESCRIPTION_LENGTH = 300;
+
 function buildTotalRow(label: string, cents: number): AmountRow & { className: string } {
   return { label, amount: formatMoney(cents), className: 'total' };
 }
@@ -50,6 +53,7 @@ export function buildQuoteHtml(
   const tiers = priceOfferedTiers(quote).map(tier => ({
     name: getTierTitle(quote, tier.tierName),
     chosenLabel: tier.tierName === quote.chosenTier ? t('pdf.chosen') : '',
+    total: formatMoney(tier.totalCents),
     benefitText: tier.benefitText,
     lineRows: tier.lines.map(buildLineRow),
     totalRows: [
@@ -94,6 +98,7 @@ export function buildInvoiceHtml(
     columns: t('pdf.columns', { returnObjects: true }),
     lines: invoice.lines.map(line => ({
       description: line.description,
+      isShort: line.description.length <= MAX_UNBROKEN_DESCRIPTION_LENGTH,
       qty: formatNumber(line.qty),
       price: formatMoney(line.unitPriceCents),
       amount: formatMoney(calculateLineTotalCents(line.qty, line.unitPriceCents)),

@@ -26,7 +26,6 @@ section { margin-top: 18px; }
 
 .lines th { padding: 7px 10px; background: #0A4A78; color: #FFFFFF; font-size: 12px; }
 .lines td { padding: 8px 10px; border-bottom: 1px solid #D9E0E6; }
-.lines tr { page-break-inside: avoid; }
 .summary { width: 380px; margin: 10px 0 0 auto; padding: 0 10px; }
 .pair { display: flex; justify-content: space-between; padding: 3px 0; }
 .pair .amount { flex: none; padding-left: 10px; }
@@ -36,7 +35,9 @@ section { margin-top: 18px; }
 .options th, .options td { padding: 9px 12px; border: 1px solid #C3CDD6; }
 .options th { background: #E1EEF8; color: #0A4A78; font-size: 17px; }
 .options th.chosen { background: #0A4A78; color: #FFFFFF; }
-.options th span { float: right; margin-top: 4px; font-size: 11px; text-transform: uppercase; }
+.options th small { font-size: 10px; text-transform: uppercase; }
+.options th .amount, .option-line .amount { float: right; padding-left: 10px; }
+.option-line { padding: 3px 0; }
 .options td { font-size: 13px; }
 .options td .benefit { margin-bottom: 6px; color: #3F4C58; font-style: italic; }
 .options .option-totals td { background: #F1F4F7; vertical-align: bottom; }

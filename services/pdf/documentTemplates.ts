@@ -47,8 +47,8 @@ const AMOUNT_ROW =
 
 export const QUOTE_BODY_TEMPLATE = `
 <table class="options">
-  <thead><tr>{{#tiers}}<th{{#chosenLabel}} class="chosen"{{/chosenLabel}}>{{name}} <span>{{chosenLabel}}</span></th>{{/tiers}}</tr></thead>
-  <tr>{{#tiers}}<td>{{#benefitText}}<p class="benefit">{{benefitText}}</p>{{/benefitText}}{{#lineRows}}${AMOUNT_ROW}{{/lineRows}}</td>{{/tiers}}</tr>
+  <thead><tr>{{#tiers}}<th{{#chosenLabel}} class="chosen"{{/chosenLabel}}>{{name}} <small>{{chosenLabel}}</small><span class="amount">{{total}}</span></th>{{/tiers}}</tr></thead>
+  <tr>{{#tiers}}<td>{{#benefitText}}<p class="benefit">{{benefitText}}</p>{{/benefitText}}{{#lineRows}}<p class="option-line multiline"><span class="amount">{{amount}}</span>{{label}}</p>{{/lineRows}}</td>{{/tiers}}</tr>
   <tr class="option-totals unbroken">{{#tiers}}<td>{{#totalRows}}${AMOUNT_ROW}{{/totalRows}}<p class="savings">{{savings}}</p></td>{{/tiers}}</tr>
 </table>`;
 
@@ -56,7 +56,7 @@ export const INVOICE_BODY_TEMPLATE = `
 <table class="lines">
   <colgroup><col><col style="width: 84px"><col style="width: 120px"><col style="width: 120px"></colgroup>
   <thead><tr><th>{{columns.description}}</th><th class="amount">{{columns.qty}}</th><th class="amount">{{columns.price}}</th><th class="amount">{{columns.amount}}</th></tr></thead>
-  {{#lines}}<tr><td class="multiline">{{description}}</td><td class="amount">{{qty}}</td><td class="amount">{{price}}</td><td class="amount">{{amount}}</td></tr>{{/lines}}
+  {{#lines}}<tr{{#isShort}} class="unbroken"{{/isShort}}><td class="multiline">{{description}}</td><td class="amount">{{qty}}</td><td class="amount">{{price}}</td><td class="amount">{{amount}}</td></tr>{{/lines}}
 </table>
 <div class="summary unbroken">{{#totalRows}}${AMOUNT_ROW}{{/totalRows}}<p class="savings">{{savings}}</p></div>`;
 
