@@ -13,8 +13,3 @@ export function useServices(): Services {
 export function usePlatformComponents(): PlatformComponents {
   return useRequiredContext(PlatformComponentsContext, 'PlatformComponentsContext');
 }
-
-/** The time of the current render. */
-export function useCurrentTime(): Date {
-  return useServices().adapters.clock.getNow();
-}

@@ -1,36 +1,16 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import axios, { type AxiosRequestConfig } from 'axios';
-import { dropDatabase, ensureDatabase } from '../dev/node/localDatabase';
-import { startServerProcess } from '../dev/node/serverProcess';
-import { startSmtpSink } from '../dev/node/smtpSink';
+import { startTemporaryBackend } from '../dev/node/temporaryBackend';
 import type { EntityRecord } from '../domain/records/entityRecord';
 import type { PullResponse, PushResponse, VerifyResponse } from '../domain/sync/protocol';
 
-/** Starts real server processes on a new database, with a real SMTP sink. */
 export async function startTestServers(
   instanceCount = 1,
   environment: Record<string, string> = {},
 ) {
-  const databaseName = `ratewright_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = await ensureDatabase(databaseName);
-  const sentCodes = new Map<string, string>();
-  const smtpSink = await startSmtpSink((email, code) => sentCodes.set(email, code));
-  const instances = await Promise.all(
-    Array.from({ length: instanceCount }, () =>
-      startServerProcess({ DATABASE_URL: databaseUrl, SMTP_URL: smtpSink.url, ...environment }),
-    ),
-  );
-  return {
-    instances,
-    databaseUrl,
-    requestConfig: { baseURL: instances[0].url } as AxiosRequestConfig,
-    getSentCode: (email: string) => sentCodes.get(email),
-    async stop() {
-      await Promise.all(instances.map(instance => instance.stop()));
-      await smtpSink.stop();
-      await dropDatabase(databaseName);
-    },
-  };
+  const backend = await startTemporaryBackend({ instanceCount, environment });
+  const requestConfig: AxiosRequestConfig = { baseURL: backend.instances[0].url };
+  return { ...backend, requestConfig };
 }
 
 export type TestServers = Awaited<ReturnType<typeof startTestServers>>;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { calculateInvoiceBalance } from '../../domain/invoices/invoiceBalance';
 import { createInvoiceFromQuote } from '../../domain/invoices/invoiceCreation';
 import { copyTierLines } from '../../domain/quotes/quoteEdits';
-import { selectInvoices } from '../../store/selectors/invoiceSelectors';
+import { selectFilteredInvoices, selectInvoices } from '../../store/selectors/invoiceSelectors';
 import { acceptAndInvoiceQuote, invoiceDiagnosticFee } from '../../store/thunks/acceptanceThunks';
 import {
   changeInvoiceTax,
@@ -193,4 +193,14 @@ describe('a void invoice', () => {
     });
     expect(getBalance(device, invoiceId).paidCents).toBe(0);
   });
+});
+
+it('lists owed invoices oldest first', async () => {
+  const { device } = await startInvoice();
+
+  await createSignedInvoice(device);
+
+  expect(
+    selectFilteredInvoices(device.getState(), '', 'owed').map(invoice => invoice.number),
+  ).toEqual(['I-0001', 'I-0002']);
 });

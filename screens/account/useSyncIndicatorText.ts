@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useFocusedSelector } from '../../hooks/useAppStore';
-import { useCurrentTime } from '../../hooks/useServices';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { selectSyncStatus } from '../../store/selectors/appSelectors';
 

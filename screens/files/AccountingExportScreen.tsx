@@ -14,8 +14,9 @@ import {
 } from '../../domain/accounting/periods';
 import { formatNumber } from '../../domain/money';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useProgressAction } from '../../hooks/useProgressAction';
-import { useCurrentTime, useServices } from '../../hooks/useServices';
+import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import { filterPeriodRecords, shareAccountingFiles } from '../../services/accountingExport';
 import { selectInvoices, selectPayments } from '../../store/selectors/invoiceSelectors';

@@ -3,6 +3,7 @@ import { Notice } from '../../components/Notice';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFocusedSelector } from '../../hooks/useAppStore';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useServices } from '../../hooks/useServices';
 import { t } from '../../i18n';
 import {
@@ -18,15 +19,15 @@ const TRIAL_NOTICE_DAYS = 7;
 /** What needs the owner's attention, above the list of quotes. */
 export function HomeNotices(): ReactElement {
   const navigation = useAppNavigation();
-  const { adapters, database } = useServices();
-  const { clock } = adapters;
+  const { database } = useServices();
+  const now = useCurrentTime();
   const isReadOnly = useFocusedSelector(selectIsReadOnly);
-  const trialDaysLeft = useFocusedSelector(state => selectTrialDaysLeft(state, clock.getNow()));
+  const trialDaysLeft = useFocusedSelector(state => selectTrialDaysLeft(state, now));
   const isSessionExpired = useFocusedSelector(selectIsSessionExpired);
-  const isBackupDue = useFocusedSelector(state => selectIsBackupReminderDue(state, clock.getNow()));
+  const isBackupDue = useFocusedSelector(state => selectIsBackupReminderDue(state, now));
   const unreadableCount = useFocusedSelector(state => state.app.unreadableRecordCount);
   const reminderDismissal = useAction(() =>
-    database.updateDeviceState({ backupReminderDismissedAt: clock.getNow().toISOString() }),
+    database.updateDeviceState({ backupReminderDismissedAt: now.toISOString() }),
   );
   const openPaywall = (): void => navigation.navigate('Paywall');
   return (

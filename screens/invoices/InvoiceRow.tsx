@@ -8,7 +8,7 @@ import type { InvoiceSummary } from '../../domain/invoices/invoiceSummary';
 import { formatMoney } from '../../domain/money';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useFocusedSelector } from '../../hooks/useAppStore';
-import { useCurrentTime } from '../../hooks/useServices';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { selectBalanceCalculator } from '../../store/selectors/invoiceSelectors';
 

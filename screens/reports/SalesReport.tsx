@@ -4,7 +4,7 @@ import { Panes } from '../../components/layout/Stacks';
 import { StateMessage } from '../../components/StateMessage';
 import { getLocalDate } from '../../domain/dates';
 import { useFocusedSelector } from '../../hooks/useAppStore';
-import { useCurrentTime } from '../../hooks/useServices';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { selectInvoices } from '../../store/selectors/invoiceSelectors';
 import { selectSalesReport } from '../../store/selectors/reportSelectors';

@@ -1,5 +1,5 @@
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useCurrentTime } from '../../hooks/useServices';
+import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { t } from '../../i18n';
 import { selectEntitlement, selectTrialDaysLeft } from '../../store/selectors/appSelectors';
 

@@ -61,7 +61,7 @@ async function readAssignedNumbers(
   return rows.flatMap(row => row.numbers);
 }
 
-export async function upsertRecords(
+async function upsertRecords(
   client: PoolClient,
   userId: string,
   records: ServerRecord[],
@@ -96,18 +96,22 @@ export async function upsertRecords(
   );
 }
 
-/** Stores, in one transaction, the records that order above their stored versions. */
+/** Resolves to the records that order above their stored versions. */
+export async function lockAndMerge(
+  client: PoolClient,
+  userId: string,
+  records: PushedRecord[],
+): Promise<ServerRecord[]> {
+  const lastServerUpdatedAt = await lockUser(client, userId);
+  const storedVersions = await readStoredVersions(client, userId, records);
+  const newRecords = records.filter(record => !storedVersions.has(getRecordKey(record)));
+  const assignedNumbers = await readAssignedNumbers(client, userId, newRecords);
+  return mergePush(records, { storedVersions, assignedNumbers, lastServerUpdatedAt }, new Date());
+}
+
 export function storePush(pool: Pool, userId: string, records: PushedRecord[]): Promise<void> {
   return runInTransaction(pool, async client => {
-    const lastServerUpdatedAt = await lockUser(client, userId);
-    const storedVersions = await readStoredVersions(client, userId, records);
-    const newRecords = records.filter(record => !storedVersions.has(getRecordKey(record)));
-    const assignedNumbers = await readAssignedNumbers(client, userId, newRecords);
-    const mergedRecords = mergePush(
-      records,
-      { storedVersions, assignedNumbers, lastServerUpdatedAt },
-      new Date(),
-    );
+    const mergedRecords = await lockAndMerge(client, userId, records);
     if (mergedRecords.length > 0) {
       await upsertRecords(client, userId, mergedRecords);
     }
