@@ -32,9 +32,25 @@ function createReactNativeOptions(setupFileNames) {
 module.exports = {
   testTimeout: 180_000,
   projects: [
-    createProject('rules', ['domain', 'database', 'services', 'store', 'styles', 'i18n', 'project']),
-    createProject('screens', ['screens', 'components'], createReactNativeOptions(['setupReactNative'])),
-    createProject('native', ['adapters'], createReactNativeOptions(['setupReactNative', 'mockNativeLibraries'])),
+    createProject('rules', [
+      'domain',
+      'database',
+      'services',
+      'store',
+      'styles',
+      'i18n',
+      'project',
+    ]),
+    createProject(
+      'screens',
+      ['screens', 'components'],
+      createReactNativeOptions(['setupReactNative']),
+    ),
+    createProject(
+      'native',
+      ['adapters'],
+      createReactNativeOptions(['setupReactNative', 'mockNativeLibraries']),
+    ),
     createProject('server', ['server']),
   ],
 };

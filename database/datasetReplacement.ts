@@ -1,11 +1,13 @@
 import type { KeyValueStorage } from '../adapters/types';
+import { FileError } from '../domain/errors';
 import { type EntityRecord, serializeRecord } from '../domain/records/entityRecord';
 import { Dataset } from './dataset';
 import { createIndexEntry } from './entityIndex';
 import { saveIndex } from './indexStorage';
-import { removeKeys, writeInBatches } from './storageAccess';
+import { removeKeys, writeAtomically } from './storageAccess';
 import { DATASET_KEY_PREFIX, getDatasetPrefix } from './storageKeys';
 
+/** Takes at most RECORDS_PER_BATCH records a call. */
 export type RecordWriter = (records: EntityRecord[]) => Promise<void>;
 
 /** Removes what a finished or an interrupted restore left behind. */
@@ -29,17 +31,17 @@ export async function writeNextDataset(
 ): Promise<Dataset> {
   await removeOtherDatasets(storage, currentDatasetId);
   const dataset = new Dataset(storage, currentDatasetId + 1);
-  await fillDataset(records => {
-    records.forEach(record =>
-      dataset.indexes[record.entityType].setEntry(createIndexEntry(record)),
-    );
-    return writeInBatches(
-      storage,
-      records.map(record => [
-        dataset.getStorageKey(record.entityType, record.id),
-        serializeRecord(record),
-      ]),
-    );
+  await fillDataset(async records => {
+    const storageEntries: Record<string, string> = {};
+    for (const record of records) {
+      const { entityType, id } = record;
+      if (dataset.hasRecord(entityType, id)) {
+        throw new FileError('backupDamaged', `${entityType} ${id} appears twice`);
+      }
+      dataset.indexes[entityType].setEntry(createIndexEntry(record));
+      storageEntries[dataset.getStorageKey(entityType, id)] = serializeRecord(record);
+    }
+    await writeAtomically(storage, storageEntries);
   });
   await saveIndex(storage, dataset);
   return dataset;

@@ -1,15 +1,16 @@
 // The index is a cache of the records: loadIndex reads it, and rebuildIndex recreates it.
 import type { KeyValueStorage } from '../adapters/types';
+import { RECORDS_PER_BATCH } from '../constants/batching';
 import { splitIntoBatches } from '../domain/collections';
 import { tryParseJson } from '../domain/json';
 import { ENTITY_TYPES, type EntityType } from '../domain/records/envelope';
 import { Dataset, manifestSchema } from './dataset';
 import { createIndexEntry, EntityIndex } from './entityIndex';
-import { readValues, writeAtomically, writeInBatches } from './storageAccess';
+import { readValues, writeAtomically } from './storageAccess';
 import { getIndexPageKey, getManifestKey } from './storageKeys';
 import type { IndexEntry } from './types';
 
-const REBUILD_BATCH_SIZE = 100;
+const PAGES_PER_WRITE = 16;
 
 function getPageKeys(datasetId: number, entityType: EntityType, pageCount: number): string[] {
   return Array.from({ length: pageCount }, (_, pageIndex) =>
@@ -46,10 +47,13 @@ export async function saveIndex(storage: KeyValueStorage, dataset: Dataset): Pro
   for (const entityType of ENTITY_TYPES) {
     const index = dataset.indexes[entityType];
     const pageKeys = getPageKeys(dataset.id, entityType, index.pageCount);
-    await writeInBatches(
-      storage,
-      pageKeys.map((key, pageIndex) => [key, JSON.stringify(index.getPage(pageIndex))]),
-    );
+    for (const batch of splitIntoBatches([...pageKeys.entries()], PAGES_PER_WRITE)) {
+      const entries = batch.map(([pageIndex, key]) => [
+        key,
+        JSON.stringify(index.getPage(pageIndex)),
+      ]);
+      await writeAtomically(storage, Object.fromEntries(entries));
+    }
   }
   await writeAtomically(storage, { [getManifestKey(dataset.id)]: dataset.serializeManifest() });
 }
@@ -63,7 +67,7 @@ export async function rebuildIndex(storage: KeyValueStorage, datasetId: number):
     const ids = allKeys
       .filter(key => key.startsWith(keyPrefix))
       .map(key => key.slice(keyPrefix.length));
-    for (const idBatch of splitIntoBatches(ids, REBUILD_BATCH_SIZE)) {
+    for (const idBatch of splitIntoBatches(ids, RECORDS_PER_BATCH)) {
       const records = await dataset.readRecords(entityType, idBatch);
       records.forEach(record => dataset.indexes[entityType].setEntry(createIndexEntry(record)));
     }

@@ -32,16 +32,6 @@ export async function writeAtomically(
   }
 }
 
-/** Not atomic: a failure leaves the earlier batches written. */
-export async function writeInBatches(
-  storage: KeyValueStorage,
-  entries: [string, string][],
-): Promise<void> {
-  for (const batch of splitIntoBatches(entries, MAX_KEYS_PER_CALL)) {
-    await writeAtomically(storage, Object.fromEntries(batch));
-  }
-}
-
 export async function removeKeys(storage: KeyValueStorage, keys: string[]): Promise<void> {
   for (const batch of splitIntoBatches(keys, MAX_KEYS_PER_CALL)) {
     await storage.removeMany(batch);

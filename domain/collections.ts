@@ -47,3 +47,18 @@ export function groupByKey<Item>(
   });
   return itemsByKey;
 }
+
+/** Caches the result for each object, which must be immutable, for as long as that object lives. */
+export function memoizeByObject<Key extends object, Value>(
+  compute: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new WeakMap<Key, Value>();
+  return key => {
+    let value = cache.get(key);
+    if (value === undefined) {
+      value = compute(key);
+      cache.set(key, value);
+    }
+    return value;
+  };
+}

@@ -1,4 +1,4 @@
-import Big from 'big.js';
+import Big, { type BigSource } from 'big.js';
 import { MAX_AMOUNT_CENTS } from './limits';
 
 // Commas and spaces count as separators only between groups of three digits. `123,00` could mean
@@ -33,6 +33,15 @@ export function parseMoneyCents(text: string): number | null {
 /** Rounds an exact amount to whole cents. Halves round up. */
 export function roundCents(cents: Big): number {
   return cents.round(0, Big.roundHalfUp).toNumber();
+}
+
+// A separate constructor whose division stops at whole units, which is exact and much faster.
+const WholeBig = Big();
+WholeBig.DP = 0;
+
+/** Divides and rounds to whole cents in one step. Halves round up. */
+export function divideCents(cents: BigSource, divisor: BigSource): number {
+  return new WholeBig(cents).div(divisor).toNumber();
 }
 
 /** `1600.5` → `1,600.5`. Intl.NumberFormat is too slow on Android to call for every list row. */

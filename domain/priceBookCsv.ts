@@ -9,7 +9,7 @@ import {
   isMappingUsable,
   mapColumns,
 } from './priceBook/csvColumns';
-import { parseCsvRows, type ParsedPriceBook } from './priceBook/csvRows';
+import { createRowParser, type ParsedPriceBook, separateRowErrors } from './priceBook/csvRows';
 import { parseCsvTable } from './priceBook/csvTable';
 import { getMatchKey } from './priceBook/importPlan';
 import { calculateMemberPriceCents, calculateTaskPriceCents, type PricingRates } from './pricing';
@@ -42,7 +42,7 @@ export function parsePriceBookCsv(text: string): ParsedPriceBook {
   if (headerError) {
     throw headerError;
   }
-  return parseCsvRows(table, mapping);
+  return separateRowErrors(table.dataRows.map(createRowParser(table, mapping)));
 }
 
 /** Orders by category and name. Tasks named alike stay in creation order, as import expects. */

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { ValidationError } from './errors';
 import { BILLABLE_HOURS_RANGE, MAX_AMOUNT_CENTS, PROFIT_PCT_RANGE } from './limits';
-import { roundCents } from './money';
+import { divideCents, roundCents } from './money';
 
 export interface HourlyRateInputs {
   techPayYearCents: number;
@@ -59,8 +59,8 @@ export function calculateHourlyRate(inputs: HourlyRateInputs): HourlyRateBreakdo
 
   const yearlyCostCents = new Big(techPayYearCents).plus(overheadYearCents);
   const costFraction = ONE.minus(convertPctToFraction(profitPct));
-  const costPerHourCents = roundCents(yearlyCostCents.div(billableHours));
-  const hourlyRateCents = roundCents(yearlyCostCents.div(costFraction.times(billableHours)));
+  const costPerHourCents = divideCents(yearlyCostCents, billableHours);
+  const hourlyRateCents = divideCents(yearlyCostCents, costFraction.times(billableHours));
   return {
     costPerHourCents,
     profitPerHourCents: hourlyRateCents - costPerHourCents,
@@ -107,5 +107,5 @@ export function calculateTaxCents(taxableCents: number, taxPct: number): number 
 
 /** `amountCents × numerator ÷ denominator`, rounded. Returns 0 when `denominator` is 0. */
 export function prorateCents(amountCents: number, numerator: number, denominator: number): number {
-  return denominator === 0 ? 0 : roundCents(new Big(amountCents).times(numerator).div(denominator));
+  return denominator === 0 ? 0 : divideCents(new Big(amountCents).times(numerator), denominator);
 }

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { sumBy } from './collections';
 import type { RateInputs } from './entities/shop';
 import { BILLABLE_HOURS_RANGE } from './limits';
-import { roundCents } from './money';
+import { divideCents, roundCents } from './money';
 
 const WEEKS_PER_YEAR = 52;
 const MONTHS_PER_YEAR = 12;
@@ -53,8 +53,8 @@ export function divideAmongTechnicians(totals: YearlyFigures): YearlyFigures {
   const technicianCount =
     totals.billableHours > BILLABLE_HOURS_RANGE.max ? totals.technicianCount : 1;
   return {
-    techPayYearCents: roundCents(new Big(totals.techPayYearCents).div(technicianCount)),
-    overheadYearCents: roundCents(new Big(totals.overheadYearCents).div(technicianCount)),
+    techPayYearCents: divideCents(totals.techPayYearCents, technicianCount),
+    overheadYearCents: divideCents(totals.overheadYearCents, technicianCount),
     billableHours: new Big(totals.billableHours)
       .div(technicianCount)
       .round(BILLABLE_HOURS_RANGE.decimalPlaces)

@@ -59,17 +59,12 @@ export function filterPeriodRecords(
 /** An invoice can arrive by sync before its customer. Its snapshot then supplies the customer. */
 function listCustomers(reader: DatasetReader): Customer[] {
   const customersById = indexById(reader.getSummaries('customer'));
-  for (const {
-    customerId: id,
-    customerName: name,
-    customerAddress: address,
-    createdAt,
-  } of reader.getSummaries('invoice')) {
+  for (const { customerId: id, customerName: name, createdAt } of reader.getSummaries('invoice')) {
     if (!customersById.has(id)) {
       customersById.set(id, {
         id,
         name,
-        address,
+        address: '',
         createdAt,
         phone: '',
         email: '',

@@ -1,6 +1,11 @@
 import type { Task } from '../domain/entities/task';
 import type { ColumnMapping } from '../domain/priceBook/csvColumns';
-import { parseCsvRows, type PriceBookRow, type RowError } from '../domain/priceBook/csvRows';
+import {
+  createRowParser,
+  type PriceBookRow,
+  type RowError,
+  separateRowErrors,
+} from '../domain/priceBook/csvRows';
 import {
   assertCsvSize,
   assertNotWorkbook,
@@ -63,8 +68,9 @@ export async function previewImport(
   mapping: ColumnMapping,
   rates: PricingRates,
 ): Promise<ImportPreview> {
-  await yieldToEventLoop();
-  const { rows, rowErrors } = parseCsvRows(table, mapping);
+  const { rows, rowErrors } = separateRowErrors(
+    await mapInBatches(table.dataRows, createRowParser(table, mapping)),
+  );
   await yieldToEventLoop();
   const matchedRows = matchRowsToTasks(rows, database.index.getSummaries('task'));
   const results = await mapInBatches(matchedRows, ({ row, task }): ImportChange | null => {

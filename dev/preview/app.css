@@ -1,10 +1,36 @@
-@font-face { font-family: Inter-Regular; src: url('../../assets/fonts/Inter-Regular.ttf'); }
-@font-face { font-family: Inter-SemiBold; src: url('../../assets/fonts/Inter-SemiBold.ttf'); }
-@font-face { font-family: Manrope-Bold; src: url('../../assets/fonts/Manrope-Bold.ttf'); }
-@font-face { font-family: Manrope-ExtraBold; src: url('../../assets/fonts/Manrope-ExtraBold.ttf'); }
-@font-face { font-family: MaterialDesignIcons; src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf'); }
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Manrope-Bold;
+  src: url('../../assets/fonts/Manrope-Bold.ttf');
+}
+@font-face {
+  font-family: Manrope-ExtraBold;
+  src: url('../../assets/fonts/Manrope-ExtraBold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
 
-html, body, #root { height: 100%; margin: 0; overflow: hidden; }
-#root { display: flex; }
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+}
 /* A phone draws no focus ring inside a text field. */
-input, textarea { outline: none; }
+input,
+textarea {
+  outline: none;
+}

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { Invoice } from '../entities/invoice';
 import { hasKnownCost } from '../margins/cost';
+import { buildDocumentSearchText } from '../textSearch';
 import { calculateTotals } from '../totals';
 
 /** What lists, search, numbering, receivables and reports need from an invoice. */
@@ -11,8 +12,7 @@ export interface InvoiceSummary {
   createdAt: string;
   date: string;
   customerName: string;
-  customerAddress: string;
-  jobAddress?: string;
+  searchText: string;
   totalCents: number;
   taxCents: number;
   /** The hours sold on lines whose hours are known. */
@@ -38,8 +38,7 @@ export function summarizeInvoice(invoice: Invoice): InvoiceSummary {
     createdAt: invoice.createdAt,
     date: invoice.date,
     customerName: invoice.customerSnapshot.name,
-    customerAddress: invoice.customerSnapshot.address,
-    jobAddress: invoice.jobDetails?.address || undefined,
+    searchText: buildDocumentSearchText(invoice),
     totalCents,
     taxCents,
     laborHours: laborHours.toNumber(),

@@ -1,6 +1,3 @@
-import Big from 'big.js';
-import { roundCents } from '../money';
-
 /** Per-unit figures of a task or a line. */
 export interface CostInputs {
   laborHours?: number;
@@ -18,7 +15,10 @@ export function calculateCostCents(
   costPerHourCents: number,
   qty: number = 1,
 ): number {
-  return roundCents(new Big(laborHours).times(costPerHourCents).plus(partsCostCents).times(qty));
+  // Hours and quantities have two decimals, so their hundredths are exact integers. The price check
+  // runs this for the whole price book, where big.js would take several frames.
+  const unitCostHundredths = Math.round(laborHours * 100) * costPerHourCents + partsCostCents * 100;
+  return Math.round((unitCostHundredths * Math.round(qty * 100)) / 10_000);
 }
 
 /** Profit as a percentage of the price, to one decimal place. Null when the price is $0. */
@@ -26,5 +26,5 @@ export function calculateMarginPct(priceCents: number, costCents: number): numbe
   if (priceCents === 0) {
     return null;
   }
-  return new Big(priceCents - costCents).times(100).div(priceCents).round(1).toNumber();
+  return Math.round(((priceCents - costCents) * 1_000) / priceCents) / 10;
 }

@@ -22,9 +22,7 @@ export interface TaskMargin {
   warning?: 'belowCost' | 'belowGoal';
 }
 
-export interface FlaggedTask extends TaskMargin, Pick<Task, 'id' | 'name'> {
-  computedPriceCents: number;
-}
+export type FlaggedTask = Task & TaskMargin;
 
 export interface TaskMarginReport {
   /** The largest loss first. */
@@ -56,16 +54,7 @@ export function buildTaskMarginReport(tasks: readonly Task[], rates: ShopRates):
   const editedTasks = tasks.filter(task => task.overridePriceCents !== undefined);
   const flaggedTasks = editedTasks.flatMap(task => {
     const margin = calculateTaskMargin(task, rates);
-    return margin?.warning
-      ? [
-          {
-            ...margin,
-            id: task.id,
-            name: task.name,
-            computedPriceCents: calculateComputedPriceCents(task, rates),
-          },
-        ]
-      : [];
+    return margin?.warning ? [{ ...task, ...margin }] : [];
   });
   return {
     flaggedTasks: flaggedTasks.sort((left, right) => left.profitCents - right.profitCents),

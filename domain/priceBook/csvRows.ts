@@ -11,7 +11,7 @@ import {
   parseCsvNumber,
   removeUnit,
 } from './csvNumbers';
-import type { CsvTable } from './csvTable';
+import type { CsvRow, CsvTable } from './csvTable';
 
 export const DEFAULT_CATEGORY = 'Other';
 const MINUTES_PER_HOUR = 60;
@@ -141,29 +141,31 @@ function readRow(
   };
 }
 
-export function parseCsvRows(
+/** Returns a function that parses one data row of `table`. */
+export function createRowParser(
   { delimiter, headerRow, dataRows }: CsvTable,
   mapping: ColumnMapping,
-): ParsedPriceBook {
+): (row: CsvRow) => PriceBookRow | RowError {
   const numberFormat = detectNumberFormat(delimiter, () =>
     NUMBER_FIELDS.flatMap(field =>
       dataRows.map(row => removeUnit(row.cells[mapping[field] ?? -1] ?? '', field)),
     ),
   );
   const hasQualifiedNames = isQualifiedNameHeader(headerRow.cells[mapping.name ?? -1] ?? '');
-  const result: ParsedPriceBook = { rows: [], rowErrors: [] };
-  for (const { rowNumber, cells } of dataRows) {
+  return ({ rowNumber, cells }) => {
     const reader = new RowReader(cells, mapping, numberFormat);
     // An unquoted delimiter, as in 1,250.00, moves every later cell into the wrong column.
     if (cells.slice(headerRow.cells.length).some(Boolean)) {
       reader.addError('extraCells', 'name');
     }
     const row = readRow(reader, mapping.category !== undefined, hasQualifiedNames);
-    if (reader.errors.length > 0) {
-      result.rowErrors.push({ rowNumber, ...reader.errors[0] });
-    } else {
-      result.rows.push(row);
-    }
-  }
-  return result;
+    return reader.errors.length > 0 ? { rowNumber, ...reader.errors[0] } : row;
+  };
+}
+
+export function separateRowErrors(results: (PriceBookRow | RowError)[]): ParsedPriceBook {
+  return {
+    rows: results.filter(result => 'name' in result),
+    rowErrors: results.filter(result => 'code' in result),
+  };
 }

@@ -1,10 +1,10 @@
-import { groupByKey, sortByKey } from '../collections';
+import { memoizeByObject } from '../collections';
 import type { Task } from '../entities/task';
 import { normalizeSearchText, splitSearchTerms } from '../textSearch';
 
-/** A task that contains one phrase of a group is also found by the others. */
+/** The trade's usual word, then its synonyms. Each phrase of a group finds the others. */
 const SYNONYM_GROUPS = [
-  ['refrigerant', 'freon', 'coolant'],
+  ['refrigerant', 'freon'],
   ['igniter', 'ignitor', 'hsi'],
   ['thermostat', 'tstat', 't-stat'],
   ['txv', 'expansion valve'],
@@ -17,61 +17,47 @@ const SYNONYM_GROUPS = [
   ['r-32', 'r32'],
   ['r-454b', 'r454b'],
 ];
-const SYNONYM_PATTERN = new RegExp(`\\b(?:${SYNONYM_GROUPS.flat().join('|')})`, 'g');
-const SYNONYMS_BY_PHRASE = new Map(
-  SYNONYM_GROUPS.flatMap(group => group.map(phrase => [phrase, group.join(' ')])),
-);
+const MIN_SYNONYM_PREFIX_LENGTH = 3;
 
-interface TaskTexts {
-  sortKey: string;
-  nameText: string;
-  fullText: string;
+const MULTI_WORD_PHRASES = SYNONYM_GROUPS.flat().filter(phrase => phrase.includes(' '));
+const TERM_PATTERN = new RegExp(`${MULTI_WORD_PHRASES.join('|')}|\\S+`, 'g');
+
+const getSearchTexts = memoizeByObject((task: Task) => {
+  const nameText = normalizeSearchText(task.name);
+  return {
+    nameText,
+    fullText: `${nameText} ${normalizeSearchText(`${task.category} ${task.notes}`)}`,
+  };
+});
+
+/** A synonym applies as soon as its first letters are typed. */
+function listAlternatives(term: string): string[] {
+  const groups = SYNONYM_GROUPS.filter(
+    ([usualWord, ...synonyms]) =>
+      term === usualWord ||
+      (term.length >= MIN_SYNONYM_PREFIX_LENGTH &&
+        synonyms.some(synonym => synonym.startsWith(term))),
+  );
+  return [term, ...groups.flat().filter(phrase => !phrase.includes(term))];
 }
 
-// Tasks are immutable, so an edit recomputes the texts of one task only.
-const textsByTask = new WeakMap<Task, TaskTexts>();
-
-function addSynonyms(normalizedText: string): string {
-  const phrases = normalizedText.match(SYNONYM_PATTERN) ?? [];
-  return [normalizedText, ...phrases.map(phrase => SYNONYMS_BY_PHRASE.get(phrase))].join(' ');
-}
-
-function getTaskTexts(task: Task): TaskTexts {
-  let texts = textsByTask.get(task);
-  if (!texts) {
-    const name = normalizeSearchText(task.name);
-    const category = normalizeSearchText(task.category);
-    const nameText = addSynonyms(name);
-    const fullText = `${nameText} ${addSynonyms(`${category} ${normalizeSearchText(task.notes)}`)}`;
-    texts = { sortKey: `${category}\n${name}`, nameText, fullText };
-    textsByTask.set(task, texts);
-  }
-  return texts;
-}
-
-/** Orders by category, then name, ignoring case and accents. */
-export function sortTasks(tasks: readonly Task[]): Task[] {
-  return sortByKey(tasks, task => getTaskTexts(task).sortKey);
-}
-
-/** Categories that differ only in case or accents form one group. */
-export function groupTasksByCategory(
-  sortedTasks: readonly Task[],
-): { category: string; tasks: Task[] }[] {
-  const groups = groupByKey(sortedTasks, task => normalizeSearchText(task.category));
-  return [...groups.values()].map(tasks => ({ category: tasks[0].category, tasks }));
+function filterByTerms(
+  tasks: readonly Task[],
+  terms: string[][],
+  field: 'nameText' | 'fullText',
+): readonly Task[] {
+  return terms.reduce(
+    (matches, alternatives) =>
+      matches.filter(task =>
+        alternatives.some(alternative => getSearchTexts(task)[field].includes(alternative)),
+      ),
+    tasks,
+  );
 }
 
 /** Returns the tasks that match every word of `query`: name matches first, otherwise in order. */
 export function searchTasks(tasks: readonly Task[], query: string): Task[] {
-  const terms = splitSearchTerms(query);
-  const nameMatches: Task[] = [];
-  const otherMatches: Task[] = [];
-  tasks.forEach(task => {
-    const { nameText, fullText } = getTaskTexts(task);
-    if (terms.every(term => fullText.includes(term))) {
-      (terms.every(term => nameText.includes(term)) ? nameMatches : otherMatches).push(task);
-    }
-  });
-  return nameMatches.concat(otherMatches);
+  const terms = (splitSearchTerms(query).join(' ').match(TERM_PATTERN) ?? []).map(listAlternatives);
+  const matches = filterByTerms(tasks, terms, 'fullText');
+  return [...new Set([...filterByTerms(matches, terms, 'nameText'), ...matches])];
 }

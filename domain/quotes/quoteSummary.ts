@@ -1,6 +1,7 @@
 import type { TierName } from '../entities/documentParts';
 import { isQuoteAccepted, type Quote, type StoredQuoteStatus } from '../entities/quote';
 import { getInvoiceId } from '../invoices/invoiceCreation';
+import { buildDocumentSearchText } from '../textSearch';
 import { priceOfferedTiers } from './tierPricing';
 
 /** What lists, search, numbering and reports need from a quote. */
@@ -19,8 +20,8 @@ export interface QuoteSummary {
   invoiceId?: string;
   /** From the acceptance. Before that, the customer record supplies the name and address. */
   customerName?: string;
-  customerAddress?: string;
-  jobAddress?: string;
+  /** The number, job address, and accepted name and address, normalized for search. */
+  searchText: string;
   /** True for a quote that bills only the diagnostic fee of a declined call. */
   isFeeOnly?: true;
 }
@@ -42,8 +43,7 @@ export function summarizeQuote(quote: Quote): QuoteSummary {
     chosenTier: quote.chosenTier,
     invoiceId: isQuoteAccepted(quote) ? getInvoiceId(quote) : undefined,
     customerName: quote.customerSnapshot?.name,
-    customerAddress: quote.customerSnapshot?.address,
-    jobAddress: quote.jobDetails?.address || undefined,
+    searchText: buildDocumentSearchText(quote),
     isFeeOnly: isFeeOnly || undefined,
   };
 }

@@ -11,6 +11,7 @@ import { StateMessage } from '../../components/StateMessage';
 import { showToast } from '../../components/toasts/showToast';
 import type { FlaggedTask } from '../../domain/margins/taskMargins';
 import { formatCompactMoney, formatMoney } from '../../domain/money';
+import { calculateComputedPriceCents } from '../../domain/pricing';
 import { useAction } from '../../hooks/useAction';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
@@ -21,7 +22,11 @@ import { resetTaskPrices, updateTask } from '../../store/thunks/taskThunks';
 import { MarginWarningBadge } from './MarginWarningBadge';
 
 function FlaggedTaskRow({ flaggedTask }: { flaggedTask: FlaggedTask }): ReactElement {
-  const { id, name, priceCents, profitCents, marginPct, computedPriceCents, warning } = flaggedTask;
+  const { id, name, priceCents, profitCents, marginPct, warning } = flaggedTask;
+  const computedPriceCents = calculateComputedPriceCents(
+    flaggedTask,
+    useAppSelector(selectShopRates),
+  );
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const priceReset = useAction(async () => {

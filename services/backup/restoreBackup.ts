@@ -48,14 +48,9 @@ export async function validateBackup(
     throw new FileError('fileTooLarge', message, { max: MAX_BACKUP_BYTES / BYTES_PER_MB });
   }
   const recordCounts = mapEntityTypes(() => 0);
-  const seenIds = mapEntityTypes(() => new Set<string>());
   const header = await parseBackup(
     createChunkSource(adapters.fileSystem, file, onProgress),
     record => {
-      if (seenIds[record.entityType].has(record.id)) {
-        throw new FileError('backupDamaged', `record ${getRecordKey(record)} appears twice`);
-      }
-      seenIds[record.entityType].add(record.id);
       recordCounts[record.entityType] += record.deleted ? 0 : 1;
     },
   );
@@ -119,7 +114,9 @@ export async function restoreBackup(
         batch.push(record);
         return batch.length >= RECORDS_PER_BATCH ? flushBatch() : undefined;
       });
-      await flushBatch();
+      if (batch.length > 0) {
+        await flushBatch();
+      }
     },
     { textScale: backup.textScale ?? database.deviceState.textScale },
   );

@@ -1,9 +1,8 @@
 import { indexById, sortByKey, sumBy } from '../../domain/collections';
+import { searchCustomers } from '../../domain/customerSearch';
 import type { Customer } from '../../domain/entities/customer';
-import { buildSearchIndex } from '../../domain/textSearch';
 import type { RootState } from '../createStore';
 import { createAppSelector } from './createAppSelector';
-import { createSearchSelector } from './createSearchSelector';
 import { selectBalanceCalculator, selectInvoices } from './invoiceSelectors';
 
 const selectCustomers = (state: RootState): readonly Customer[] => state.summaries.customer;
@@ -33,17 +32,9 @@ const selectCustomersByRecency = createAppSelector(
   },
 );
 
-const selectCustomerSearchIndex = createAppSelector([selectCustomersByRecency], customers =>
-  buildSearchIndex(
-    customers,
-    ({ name, address, email, phone }) =>
-      `${name} ${address} ${email} ${phone} ${phone.replace(/\D/g, '')}`,
-  ),
-);
-
-export const selectFilteredCustomers = createSearchSelector(
-  selectCustomersByRecency,
-  selectCustomerSearchIndex,
+export const selectFilteredCustomers = createAppSelector(
+  [selectCustomersByRecency, (_state, query: string) => query],
+  searchCustomers,
 );
 
 export const selectCustomerHistory = createAppSelector(

@@ -7,10 +7,9 @@ import {
   sumPaymentsByInvoiceId,
 } from '../../domain/invoices/invoiceBalance';
 import type { InvoiceSummary } from '../../domain/invoices/invoiceSummary';
-import { buildSearchIndex } from '../../domain/textSearch';
+import { searchItems } from '../../domain/textSearch';
 import type { RootState } from '../createStore';
 import { createAppSelector } from './createAppSelector';
-import { createSearchSelector } from './createSearchSelector';
 
 /** `owed` covers unpaid and partly paid invoices. */
 export type InvoiceFilter = 'all' | 'owed' | 'partial' | 'paid' | 'void';
@@ -59,15 +58,10 @@ export function selectIsPossibleDuplicate(state: RootState, invoice: Invoice): b
   return !invoice.voidedAt && currentInvoiceId !== undefined && currentInvoiceId !== invoice.id;
 }
 
-const selectInvoiceSearchIndex = createAppSelector([selectInvoices], invoices =>
-  buildSearchIndex(
-    invoices,
-    ({ number, customerName, customerAddress, jobAddress = '' }) =>
-      `${number} ${customerName} ${customerAddress} ${jobAddress}`,
-  ),
+const selectSearchedInvoices = createAppSelector(
+  [selectInvoices, (_state, query: string) => query],
+  (invoices, query) => searchItems(invoices, query, invoice => invoice.searchText),
 );
-
-const selectSearchedInvoices = createSearchSelector(selectInvoices, selectInvoiceSearchIndex);
 
 /** Owed invoices are listed oldest first, and the others newest first. */
 export const selectFilteredInvoices = createAppSelector(

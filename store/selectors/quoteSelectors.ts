@@ -1,12 +1,12 @@
-import { sortByKey } from '../../domain/collections';
+import { memoizeByObject, sortByKey } from '../../domain/collections';
+import type { Customer } from '../../domain/entities/customer';
 import type { QuoteStatus } from '../../domain/entities/quote';
 import type { InvoiceSummary } from '../../domain/invoices/invoiceSummary';
 import type { QuoteSummary } from '../../domain/quotes/quoteSummary';
 import { isStarterId } from '../../domain/starterTasks/defineStarterTasks';
-import { buildSearchIndex } from '../../domain/textSearch';
+import { normalizeSearchText, searchItems } from '../../domain/textSearch';
 import type { RootState } from '../createStore';
 import { createAppSelector } from './createAppSelector';
-import { createSearchSelector } from './createSearchSelector';
 import { selectCustomer, selectCustomersById } from './customerSelectors';
 import { selectInvoicesById } from './invoiceSelectors';
 
@@ -29,19 +29,18 @@ export function selectQuoteCustomerName(state: RootState, quote: QuoteSummary): 
   return quote.customerName ?? selectCustomer(state, quote.customerId)?.name ?? '';
 }
 
-const selectQuoteSearchIndex = createAppSelector(
-  [selectQuotes, selectCustomersById],
-  (quotes, customersById) =>
-    buildSearchIndex(
-      quotes,
-      ({ number, customerId, customerName, customerAddress, jobAddress = '' }) => {
-        const customer = customerName === undefined ? customersById.get(customerId) : undefined;
-        return `${number} ${customerName ?? customer?.name ?? ''} ${customerAddress ?? customer?.address ?? ''} ${jobAddress}`;
-      },
-    ),
+const getCustomerText = memoizeByObject(({ name, address }: Customer) =>
+  normalizeSearchText(`${name} ${address}`),
 );
 
-const selectSearchedQuotes = createSearchSelector(selectQuotes, selectQuoteSearchIndex);
+const selectSearchedQuotes = createAppSelector(
+  [selectQuotes, selectCustomersById, (_state, query: string) => query],
+  (quotes, customersById, query) =>
+    searchItems(quotes, query, ({ searchText, customerName, customerId }) => {
+      const currentCustomer = customerName === undefined && customersById.get(customerId);
+      return currentCustomer ? `${searchText} ${getCustomerText(currentCustomer)}` : searchText;
+    }),
+);
 
 export const selectFilteredQuotes = createAppSelector(
   [

@@ -1,7 +1,7 @@
 import { indexById } from '../../domain/collections';
 import type { Task } from '../../domain/entities/task';
 import { buildTaskMarginReport } from '../../domain/margins/taskMargins';
-import { groupTasksByCategory, sortTasks } from '../../domain/priceBook/taskSearch';
+import { groupTasksByCategory } from '../../domain/priceBook/taskGroups';
 import type { RootState } from '../createStore';
 import { createAppSelector } from './createAppSelector';
 import { selectShopRates } from './shopSelectors';
@@ -10,9 +10,11 @@ const selectTasks = (state: RootState): readonly Task[] => state.summaries.task;
 
 export const selectTasksById = createAppSelector([selectTasks], tasks => indexById(tasks));
 
-export const selectSortedTasks = createAppSelector([selectTasks], sortTasks);
+export const selectTaskGroups = createAppSelector([selectTasks], groupTasksByCategory);
 
-export const selectTaskGroups = createAppSelector([selectSortedTasks], groupTasksByCategory);
+export const selectSortedTasks = createAppSelector([selectTaskGroups], groups =>
+  groups.flatMap(group => group.tasks),
+);
 
 export const selectRecentTasks = createAppSelector(
   [selectTasksById, state => state.app.deviceState.recentTaskIds],
