@@ -82,6 +82,7 @@ module.exports = {
       files: ['server/**', '*.config.js', ...UNSHIPPED_DIRECTORIES.map(name => `${name}/**`)],
       env: { node: true },
     },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['testHelpers/**'], env: { jest: true } },
   ],
 };

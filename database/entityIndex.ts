@@ -3,7 +3,7 @@ import { buildSummary } from '../domain/records/summaries';
 import type { IndexEntry } from './types';
 
 /** Small enough that a page of the largest possible summaries stays below 2 MB. */
-export const ENTRIES_PER_PAGE = 64;
+const ENTRIES_PER_PAGE = 64;
 
 export function createIndexEntry(record: EntityRecord, syncedGeneration?: number): IndexEntry {
   return {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 
-export const BYTE_ORDER_MARK = '\uFEFF';
+const BYTE_ORDER_MARK = '\uFEFF';
 
 // A spreadsheet evaluates a cell that starts with one of these characters. Apostrophes that
 // already precede one are escaped too, which makes the escape reversible.

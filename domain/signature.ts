@@ -30,7 +30,7 @@ function calculateBounds(points: SignaturePoint[]): Bounds {
   return { left, top, width: right - left, height: bottom - top };
 }
 
-export function isSignatureEmpty(strokes: SignatureStroke[]): boolean {
+function isSignatureEmpty(strokes: SignatureStroke[]): boolean {
   return strokes
     .map(calculateBounds)
     .every(({ width, height }) => Math.max(width, height) < MIN_STROKE_EXTENT_DP);

@@ -3,13 +3,14 @@ import {
   DefaultTheme,
   type StaticParamList,
   type Theme,
+  useNavigation,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTheme } from '@rneui/themed';
 import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { SheetHost } from '../components/sheets/SheetHost';
-import { useAppNavigation } from '../hooks/useAppNavigation';
+import type { AppNavigation } from '../hooks/useAppNavigation';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useBackgroundServices } from '../hooks/useBackgroundServices';
 import { selectHasRateInputs } from '../store/selectors/shopSelectors';
@@ -87,7 +88,7 @@ function RootLayout({
   routeKeys: string[];
   children: ReactNode;
 }): ReactElement {
-  const navigation = useAppNavigation();
+  const navigation = useNavigation<AppNavigation>();
   const isPaywallRequested = useAppSelector(state => state.app.isPaywallRequested);
   useEffect(() => {
     if (isPaywallRequested) {

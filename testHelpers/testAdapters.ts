@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { ImagePickResult } from '../adapters/types';
+import type { ImagePickResult, KeyValueStorage } from '../adapters/types';
 import { FakeApi } from '../dev/fakes/fakeApi';
 import { createFakeBilling } from '../dev/fakes/fakeBilling';
 import {
@@ -14,7 +14,7 @@ import { TEST_TIMESTAMP } from './builders';
 
 const HOUR_MS = 3_600_000;
 
-export function createTestClock() {
+function createTestClock() {
   let nowMs = Date.parse(TEST_TIMESTAMP);
   return {
     // Time passes between calls, as it does on a device.
@@ -103,4 +103,10 @@ export function failNthWrite({ storage, fileSystem }: TestAdapters, writeIndex: 
     writeBase64(path, base64.slice(0, 8)),
   );
   return result;
+}
+
+export function delayWrites(storage: KeyValueStorage, delayMs: number) {
+  const { setMany } = storage;
+  storage.setMany = entries =>
+    new Promise(resolve => setTimeout(resolve, delayMs)).then(() => setMany(entries));
 }

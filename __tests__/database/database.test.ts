@@ -5,7 +5,7 @@ import { EPOCH_TIMESTAMP } from '../../domain/records/envelope';
 import { STARTER_TASKS } from '../../domain/starterTasks';
 import { selectHasRateInputs } from '../../store/selectors/shopSelectors';
 import { editQuote } from '../../store/thunks/quoteThunks';
-import { saveRateInputs } from '../../store/thunks/shopThunks';
+import { saveRateInputs, updateSettings } from '../../store/thunks/shopThunks';
 import { createTask, deleteTask, updateTask } from '../../store/thunks/taskThunks';
 import {
   buildAcceptedQuote,
@@ -40,6 +40,14 @@ describe('writes', () => {
     await device.dispatch(updateTask(task.id, { name: task.name }));
 
     expect(setMany).not.toHaveBeenCalled();
+  });
+
+  it('store no record for unchanged default settings', async () => {
+    const device = await startShop();
+
+    await device.dispatch(updateSettings({ defaultTaxPct: 0 }));
+
+    expect(device.getState().summaries.settings).toEqual([]);
   });
 
   it('get a later version even when the clock has gone back', async () => {

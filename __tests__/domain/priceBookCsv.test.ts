@@ -80,6 +80,7 @@ describe('files as people save them', () => {
     ['a separator line', `sep=,\n${CLEAN_CSV}`],
     ['empty rows', CLEAN_CSV.replaceAll('\n', '\n,,,,\n\n')],
     ['many trailing empty rows', CLEAN_CSV + ',,,,\n'.repeat(60_000)],
+    ['no-break spaces', CLEAN_CSV.replaceAll(' ', '\u00A0')],
     ['padded cells', CLEAN_CSV.replaceAll(',', ' , ')],
     ['a currency format', CLEAN_CSV.replace('1250', '"$1,250.00"')],
     ['hours as a time', CLEAN_CSV.replace('4.5', '4:30')],
@@ -122,6 +123,8 @@ describe('skipped rows', () => {
 
   it.each([
     ['extraCells', 'Name,Price\nCoil,1,250.00'],
+    ['notARepair', 'Name,Price\nTotal,500'],
+    ['notARepair', 'Name,Hours,Price\nFURNACES,,'],
     ['missingName', 'Name,Price\n,5'],
     ['textTooLong', `Name,Price\n${'x'.repeat(201)},5`],
     ['notANumber', 'Name,Hours\nCoil,45 min'],

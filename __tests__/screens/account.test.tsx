@@ -10,7 +10,7 @@ import {
 import { renderApp, renderShop } from '../../testHelpers/renderApp';
 import { advanceTime, fillFields, getControl, press } from '../../testHelpers/screenActions';
 import { createTestAdapters, type TestAdapters } from '../../testHelpers/testAdapters';
-import { startShop } from '../../testHelpers/testDevice';
+import { startDevice, startShop } from '../../testHelpers/testDevice';
 
 async function enterEmail(email = TEST_EMAIL) {
   await fillFields({ Email: email });
@@ -114,6 +114,16 @@ it('shows the progress of the first sync on a usable Home', async () => {
 
   expect(screen.getByText('Syncing: 200 items so far')).toBeOnTheScreen();
   expect(getControl('New Quote')).toBeEnabled();
+});
+
+it('disables the wizard on Welcome until the first sync has ended', async () => {
+  const device = await startDevice();
+  await signInDevice(device);
+  device.adapters.api.delayMs = 5_000;
+
+  await renderApp(device.adapters);
+
+  expect(getControl('Get started')).toBeDisabled();
 });
 
 it('counts changes as waiting until the connection returns', async () => {

@@ -3,7 +3,14 @@ import { Linking } from 'react-native';
 import { EPOCH_TIMESTAMP } from '../../domain/records/envelope';
 import { buildCustomer, buildQuote } from '../../testHelpers/builders';
 import { renderInvoice, renderShop } from '../../testHelpers/renderApp';
-import { fillFields, getControl, press, pressTwiceQuickly } from '../../testHelpers/screenActions';
+import {
+  advanceTime,
+  fillFields,
+  getControl,
+  press,
+  pressTwiceQuickly,
+} from '../../testHelpers/screenActions';
+import { delayWrites } from '../../testHelpers/testAdapters';
 
 describe('Customer Picker', () => {
   it('starts a quote with member pricing for a new member', async () => {
@@ -44,6 +51,16 @@ describe('Customer Picker', () => {
     await press('Save');
 
     expect(screen.getByText('9 Mill Road')).toBeOnTheScreen();
+  });
+
+  it('stays on Home when the user leaves during a slow save', async () => {
+    const { storage } = await renderShop({ customer: [buildCustomer()] });
+    delayWrites(storage, 5_000);
+
+    await press('New Quote', 'Dana Whitfield', 'Back');
+    await advanceTime(5_000);
+
+    expect(getControl('New Quote')).toBeOnTheScreen();
   });
 
   it('makes one quote on a double tap', async () => {

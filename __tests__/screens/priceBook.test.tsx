@@ -9,7 +9,7 @@ import {
   press,
   pressAndroidBack,
 } from '../../testHelpers/screenActions';
-import { failNthWrite } from '../../testHelpers/testAdapters';
+import { delayWrites, failNthWrite } from '../../testHelpers/testAdapters';
 
 async function renderPriceBook(taskFields: Partial<Task> = {}) {
   const adapters = await renderShop({ task: [buildTask({ category: 'AAA', ...taskFields })] });
@@ -157,9 +157,7 @@ describe('CSV import', () => {
     const { storage } = await pickCsv(
       `Name,Price\n${Array.from({ length: 3_000 }, (_, index) => `Repair ${index},10`).join('\n')}`,
     );
-    const { setMany } = storage;
-    storage.setMany = entries =>
-      new Promise(resolve => setTimeout(resolve, 100)).then(() => setMany(entries));
+    delayWrites(storage, 100);
 
     await press('Import 3000 repairs');
 

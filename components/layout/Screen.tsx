@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
 import { useWindowSize } from '../../hooks/useWindowSize';
 import { MAX_LANDSCAPE_WIDTH, MAX_PORTRAIT_WIDTH } from '../../styles/dimensions';
 import { useLayoutStyles } from '../../styles/layoutStyles';
+import { FormScrollView } from './FormScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps {
@@ -53,12 +54,9 @@ export function Screen({
         {!!toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       </View>
       {scrolls ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[columnStyle, styles.scrollContent]}
-        >
+        <FormScrollView contentContainerStyle={[columnStyle, styles.scrollContent]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[columnStyle, styles.fill]}>{children}</View>
       )}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardVisible } from '../../hooks/useIsKeyboardVisible';
@@ -9,6 +9,7 @@ import { SPACING } from '../../styles/dimensions';
 import { useOverlayStyles } from '../../styles/overlayStyles';
 import { AppText } from '../AppText';
 import { IconAction } from '../buttons/IconAction';
+import { FormScrollView } from '../layout/FormScrollView';
 import { Column } from '../layout/Stacks';
 import { useCurrentSheet } from './sheetContext';
 
@@ -64,10 +65,7 @@ export function BottomSheet({
             { marginTop: insets.top + SPACING.sm, paddingBottom: bottomInset + SPACING.md },
           ]}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.sheetContent}
-          >
+          <FormScrollView contentContainerStyle={styles.sheetContent}>
             <View style={styles.sheetHeader}>
               <Column fills>
                 <AppText variant="heading" color="primary" role="heading">
@@ -82,7 +80,7 @@ export function BottomSheet({
               />
             </View>
             {children}
-          </ScrollView>
+          </FormScrollView>
           {!!footer && <View style={styles.sheetFooter}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>

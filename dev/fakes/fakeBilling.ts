@@ -8,17 +8,9 @@ import type {
 } from '../../domain/billing/billingService';
 import { advanceTrial, getTrialEntitlement, startTrial } from '../../domain/billing/trial';
 
-export const STORE_BEHAVIORS = [
-  'succeeds',
-  'cancels',
-  'staysPending',
-  'fails',
-  'timesOut',
-] as const;
-
 export interface FakeBillingState {
   plan: Entitlement['plan'];
-  storeBehavior: (typeof STORE_BEHAVIORS)[number];
+  storeBehavior: 'succeeds' | 'cancels' | 'staysPending' | 'fails' | 'timesOut';
 }
 
 export interface FakeBilling extends BillingService {

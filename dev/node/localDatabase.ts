@@ -2,7 +2,7 @@ import { userInfo } from 'node:os';
 import { Client, escapeIdentifier } from 'pg';
 
 /** The URL of `databaseName` on the server that DATABASE_URL names, or on localhost. */
-export function getDatabaseUrl(databaseName: string): string {
+function getDatabaseUrl(databaseName: string): string {
   const url = new URL(
     process.env.DATABASE_URL ?? `postgres://${encodeURIComponent(userInfo().username)}@localhost`,
   );

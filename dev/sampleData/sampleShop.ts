@@ -29,7 +29,7 @@ import {
 } from './sampleEntities';
 import { createSeededRandom, type SeededRandom } from './seededRandom';
 
-export const DATASET_SCALES = { small: 0.03, typical: 1, large: 10 };
+const DATASET_SCALES = { small: 0.03, typical: 1, large: 10 };
 export type DatasetName = keyof typeof DATASET_SCALES;
 
 /** One year of work. Of every 10 quotes, 6 are signed and 8 invoiced, and they have 9 payments. */

@@ -4,7 +4,7 @@ import { endOfDay } from 'date-fns/endOfDay';
 import { z } from 'zod';
 import type { Entitlement } from './billingService';
 
-export const TRIAL_DAYS = 30;
+const TRIAL_DAYS = 30;
 
 /** All values are milliseconds since the epoch. */
 export const trialSchema = z.object({

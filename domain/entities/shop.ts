@@ -19,9 +19,9 @@ import {
 import { imagePathSchema } from './image';
 
 // A shop has one record of each of these types. Fixed ids make every device edit the same one.
-export const BUSINESS_PROFILE_ID = '00000000-0000-4000-8000-000000000001';
+const BUSINESS_PROFILE_ID = '00000000-0000-4000-8000-000000000001';
 export const RATE_INPUTS_ID = '00000000-0000-4000-8000-000000000002';
-export const SETTINGS_ID = '00000000-0000-4000-8000-000000000003';
+const SETTINGS_ID = '00000000-0000-4000-8000-000000000003';
 
 export interface BusinessProfile {
   id: string;

@@ -31,6 +31,7 @@ export interface CellError {
   code:
     | 'missingName'
     | 'extraCells'
+    | 'notARepair'
     | 'notANumber'
     | 'ambiguousNumber'
     | 'tooManyDecimals'
@@ -64,7 +65,7 @@ class RowReader {
   }
 
   readText(field: CsvField, maxLength: number): string | undefined {
-    const text = unescapeCsvCell(this.getCell(field));
+    const text = unescapeCsvCell(this.getCell(field)).replace(/\u00A0/g, ' ');
     return text.length > maxLength
       ? this.addError('textTooLong', field, formatNumber(maxLength))
       : text || undefined;
@@ -141,6 +142,14 @@ function readRow(
   };
 }
 
+/** In a table with several columns, a name alone on its row is a section heading. */
+function isHeadingOrTotal({ name }: PriceBookRow, cells: string[], headerRow: CsvRow): boolean {
+  return (
+    (headerRow.cells.length > 2 && cells.filter(Boolean).length === 1) ||
+    /^(grand |sub-?)?totals?:?$/i.test(name)
+  );
+}
+
 /** Returns a function that parses one data row of `table`. */
 export function createRowParser(
   { delimiter, headerRow, dataRows }: CsvTable,
@@ -159,6 +168,9 @@ export function createRowParser(
       reader.addError('extraCells', 'name');
     }
     const row = readRow(reader, mapping.category !== undefined, hasQualifiedNames);
+    if (isHeadingOrTotal(row, cells, headerRow)) {
+      reader.addError('notARepair', 'name');
+    }
     return reader.errors.length > 0 ? { rowNumber, ...reader.errors[0] } : row;
   };
 }

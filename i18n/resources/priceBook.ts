@@ -95,6 +95,7 @@ export const priceBookResources = {
     },
     rowErrors: {
       missingName: 'It has no name.',
+      notARepair: '“{{value}}” looks like a heading or a total.',
       extraCells: 'It has more cells than there are columns. Put quotes around cells with commas.',
       notANumber: '“{{value}}” is not {{expected}}.',
       ambiguousNumber: '{{column}} “{{value}}” can be read two ways. Write it like 1250.50.',

@@ -46,6 +46,8 @@ export function WelcomeScreen(): ReactElement {
       {!!lastSyncedAt && <Notice message={t('welcome.signedIn')} />}
       <ActionButton
         isLarge
+        // Until the first sync ends, new answers could replace rates that are still on their way.
+        isDisabled={hasSession && !lastSyncedAt}
         title={t('welcome.start')}
         onPress={() => navigation.navigate('RateWizard')}
         testID="start-wizard"

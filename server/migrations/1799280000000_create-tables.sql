@@ -49,13 +49,17 @@ CREATE TABLE records (
 CREATE INDEX ON records (user_id, server_updated_at);
 CREATE UNIQUE INDEX ON records (user_id, number, entity_type) WHERE number IS NOT NULL;
 
-CREATE TABLE image_records PARTITION OF records FOR VALUES IN ('image');
+-- Signatures and quotes are a few KB. Storing them inline and uncompressed speeds up a push.
+CREATE TABLE image_records PARTITION OF records FOR VALUES IN ('image')
+  WITH (toast_tuple_target = 8160);
+CREATE TABLE quote_records PARTITION OF records FOR VALUES IN ('quote')
+  WITH (toast_tuple_target = 8160);
+
 CREATE TABLE business_profile_records PARTITION OF records FOR VALUES IN ('businessProfile');
 CREATE TABLE rate_inputs_records PARTITION OF records FOR VALUES IN ('rateInputs');
 CREATE TABLE settings_records PARTITION OF records FOR VALUES IN ('settings');
 CREATE TABLE task_records PARTITION OF records FOR VALUES IN ('task');
 CREATE TABLE customer_records PARTITION OF records FOR VALUES IN ('customer');
 CREATE TABLE quote_template_records PARTITION OF records FOR VALUES IN ('quoteTemplate');
-CREATE TABLE quote_records PARTITION OF records FOR VALUES IN ('quote');
 CREATE TABLE invoice_records PARTITION OF records FOR VALUES IN ('invoice');
 CREATE TABLE payment_records PARTITION OF records FOR VALUES IN ('payment');

@@ -70,7 +70,7 @@ export async function completeSignIn(
 }
 
 /** Does not wait for the server. A token that it fails to revoke expires unused. */
-export function revokeToken({ api }: Services, token: string): void {
+function revokeToken({ api }: Services, token: string): void {
   api.deleteSession(token).catch(() => undefined);
 }
 
