@@ -34,3 +34,11 @@ input,
 textarea {
   outline: none;
 }
+/*
+ * A covered screen keeps its layout on a phone. The navigator's web build hides it with
+ * `display: none`, where a list measures its rows as 0 px high and renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
