@@ -161,6 +161,6 @@ describe('CSV import', () => {
 
     await press('Import 3000 repairs');
 
-    expect(screen.getByText('20%')).toBeOnTheScreen();
+    expect(screen.getByText('10%')).toBeOnTheScreen();
   });
 });

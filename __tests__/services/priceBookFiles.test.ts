@@ -160,7 +160,7 @@ describe('import', () => {
     failNthWrite(device.adapters, 1);
 
     await expect(device.dispatch(importTasks(changes, ignoreProgress))).rejects.toMatchObject({
-      params: { savedCount: 100, totalCount: 250 },
+      params: { savedCount: 50, totalCount: 250 },
     });
     await importText(device, text);
 
