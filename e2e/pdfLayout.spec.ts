@@ -79,6 +79,12 @@ for (const [name, html] of Object.entries(DOCUMENTS)) {
   });
 }
 
+test('the footer is never alone on the last page', async () => {
+  const { pageTexts } = await readPdf(await printPdf(DOCUMENTS.invoice));
+
+  expect(pageTexts.at(-1)).toMatch(/Verbal\syes/);
+});
+
 test('a verbal yes prints no signature', async () => {
   expect(
     (

@@ -45,5 +45,5 @@ section { margin-top: 18px; }
 .signature { display: block; max-width: 280px; max-height: 80px; }
 .signature-line { width: 320px; padding-top: 3px; border-top: 1px solid #111A22; }
 .terms { font-size: 12px; }
-footer { margin-top: 24px; padding-top: 10px; border-top: 1px solid #D9E0E6; color: #3F4C58; font-size: 12px; text-align: center; }
+footer { break-before: avoid; margin-top: 24px; padding-top: 10px; border-top: 1px solid #D9E0E6; color: #3F4C58; font-size: 12px; text-align: center; }
 `;
