@@ -1,6 +1,7 @@
 import type { Pool } from 'pg';
 import { EPOCH_TIMESTAMP, type RecordEnvelope } from '../../domain/records/envelope';
 import { MAX_BATCH_BYTES, MAX_BATCH_RECORDS, type PullResponse } from '../../domain/sync/protocol';
+import { USER_CONDITION } from './userCondition';
 
 /** An upper bound on the JSON around one record's `data`. */
 const ENVELOPE_BYTES = 256;
@@ -22,7 +23,7 @@ const PAGE_QUERY = `
       sum(octet_length(data) + $5) OVER in_order AS running_bytes,
       count(*) OVER ()::integer AS "candidateCount"
     FROM (
-      SELECT * FROM records WHERE user_id = $1 AND server_updated_at > $2
+      SELECT * FROM records WHERE ${USER_CONDITION} AND server_updated_at > $2
       ORDER BY server_updated_at LIMIT $3 + 1
     ) AS candidates
     WINDOW in_order AS (ORDER BY server_updated_at)

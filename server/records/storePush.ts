@@ -6,6 +6,7 @@ import { mergePush, type ServerRecord, type StoredVersion } from '../../domain/s
 import type { PushedRecord } from '../../domain/sync/pushValidation';
 import { createUnauthorizedError } from '../auth/sessions';
 import { runInTransaction } from '../postgres';
+import { USER_CONDITION } from './userCondition';
 
 /** Serializes one user's pushes, and resolves to that user's latest server time. */
 async function lockUser(client: PoolClient, userId: string): Promise<string | undefined> {
@@ -27,13 +28,13 @@ async function readStoredVersions(
   const { rows } = await client.query<
     { entityType: string; id: string; number: string | null } & RecordVersion
   >(
-    `SELECT entity_type AS "entityType", id, updated_at AS "updatedAt", rank, number
-     FROM records WHERE user_id = $1 AND id = ANY($2) AND entity_type = ANY($3)`,
-    [
-      userId,
-      records.map(record => record.id),
-      [...new Set(records.map(record => record.entityType))],
-    ],
+    // LIMIT keeps the subquery one primary key lookup per record, instead of a hash join.
+    `SELECT stored.* FROM unnest($2::text[], $3::text[]) AS pushed (id, entity_type),
+     LATERAL (
+       SELECT entity_type AS "entityType", id, updated_at AS "updatedAt", rank, number FROM records
+       WHERE ${USER_CONDITION} AND id = pushed.id AND entity_type = pushed.entity_type LIMIT 1
+     ) AS stored`,
+    [userId, records.map(record => record.id), records.map(record => record.entityType)],
   );
   return new Map(rows.map(row => [getRecordKey(row), { ...row, number: row.number ?? undefined }]));
 }
@@ -52,7 +53,7 @@ async function readAssignedNumbers(
   const { rows } = await client.query<{ numbers: string[] }>(
     `SELECT ARRAY(
        SELECT number FROM records
-       WHERE user_id = $1 AND entity_type IN ('quote', 'invoice')
+       WHERE ${USER_CONDITION} AND entity_type IN ('quote', 'invoice')
          AND number >= base AND number < base || '.'
      ) AS numbers
      FROM unnest($2::text[]) AS base`,
