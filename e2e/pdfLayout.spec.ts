@@ -79,11 +79,17 @@ for (const [name, html] of Object.entries(DOCUMENTS)) {
   });
 }
 
-test('the footer is never alone on the last page', async () => {
-  const { pageTexts } = await readPdf(await printPdf(DOCUMENTS.invoice));
+// The first page fills up within this range.
+for (const lineCount of [8, 9, 10, 11]) {
+  test(`the footer is not alone on the last page of a ${lineCount}-line invoice`, async () => {
+    const tiers = buildTiers([], [], lines.slice(-lineCount));
+    const invoice = createInvoiceFromQuote({ ...quote, tiers }, 'I-0001', new Date());
 
-  expect(pageTexts.at(-1)).toMatch(/Verbal\syes/);
-});
+    const { pageTexts } = await readPdf(await printPdf(buildInvoiceHtml(invoice, [], context)));
+
+    expect(pageTexts.at(-1)).toMatch(/Verbal\syes/);
+  });
+}
 
 test('a verbal yes prints no signature', async () => {
   expect(

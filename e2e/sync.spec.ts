@@ -31,6 +31,6 @@ test('acceptance 10: device B receives the quotes, signature and logo of device 
   await deviceB.press(/^Q-0030/, 'Send PDF');
   const pdf = await readPdf((await deviceB.downloadFile('Share')).bytes);
 
-  expect(pdf.text).toContain('Q-0030');
+  expect(pdf.pageTexts).toEqual([expect.stringContaining('Q-0030')]);
   expect(pdf).toMatchObject({ hasSignature: true, imageCount: 1 });
 });

@@ -13,11 +13,11 @@ section { margin-top: 18px; }
 .amount { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums; }
 .unbroken { page-break-inside: avoid; }
 
-.letterhead { border-bottom: 3px solid #0A4A78; }
-.letterhead td { padding-bottom: 14px; }
-.logo { display: block; max-width: 230px; max-height: 80px; margin-bottom: 8px; }
+.letterhead { display: flex; align-items: flex-start; gap: 16px; padding-bottom: 14px; border-bottom: 3px solid #0A4A78; }
+.logo { flex: none; max-width: 190px; max-height: 80px; }
+.business { flex: 1; }
 .business-name { color: #0A4A78; font-size: 21px; font-weight: 700; line-height: 1.2; }
-.heading { width: 200px; text-align: right; }
+.heading { flex: none; text-align: right; }
 .heading h1 { color: #0A4A78; font-size: 30px; letter-spacing: .04em; line-height: 1.1; text-transform: uppercase; }
 .mark { display: inline-block; margin-top: 8px; padding: 1px 14px; border: 3px solid; border-radius: 6px; font-size: 22px; font-weight: 800; }
 .mark.paid { color: #0F5C36; }
@@ -42,7 +42,7 @@ section { margin-top: 18px; }
 .options td .benefit { margin-bottom: 6px; color: #3F4C58; font-style: italic; }
 .options .option-totals td { background: #F1F4F7; vertical-align: bottom; }
 
-.signature { display: block; max-width: 280px; max-height: 80px; }
+.signature { display: block; max-width: 280px; max-height: 64px; }
 .signature-line { width: 320px; padding-top: 3px; border-top: 1px solid #111A22; }
 .terms { font-size: 12px; }
 footer { break-before: avoid; margin-top: 24px; padding-top: 10px; border-top: 1px solid #D9E0E6; color: #3F4C58; font-size: 12px; text-align: center; }

@@ -13,19 +13,19 @@ export const PAGE_TEMPLATE = `<!DOCTYPE html>
 <style>${DOCUMENT_STYLES}{{#needsCssPageMargins}}@page { size: letter; margin: 0.5in; }{{/needsCssPageMargins}}</style>
 </head>
 <body>
-<table class="letterhead"><tr>
-  <td>
-    {{#logoDataUri}}<img class="logo" alt="" src="{{logoDataUri}}">{{/logoDataUri}}
+<header class="letterhead">
+  {{#logoDataUri}}<img class="logo" alt="" src="{{logoDataUri}}">{{/logoDataUri}}
+  <div class="business">
     <p class="business-name">{{businessName}}</p>
     {{#businessLines}}<p class="muted multiline">{{.}}</p>{{/businessLines}}
-  </td>
-  <td class="heading">
+  </div>
+  <div class="heading">
     <h1>{{title}}</h1>
     <p><b>{{number}}</b></p>
     <p class="muted">{{date}}</p>
     {{#mark}}<p class="mark {{status}}">{{text}}</p>{{/mark}}
-  </td>
-</tr></table>
+  </div>
+</header>
 <section><table class="parties"><tr>
   {{#parties}}<td><h2>{{heading}}</h2>{{#textLines}}<p class="multiline">{{.}}</p>{{/textLines}}</td>{{/parties}}
 </tr></table></section>
